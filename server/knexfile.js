@@ -1,0 +1,3 @@
+import { buildKnexConfig } from './src/database/createDatabase.js';
+
+export default buildKnexConfig(process.env.DATABASE_URL);

@@ -1,0 +1,456 @@
+openapi: 3.0.3
+info:
+  title: Respruce API
+  version: 1.0.0
+  description: |
+    JSON is camelCase. A list is `{ items, nextCursor? }`. An error is RFC 9457 problem JSON with a
+    stable `code`. Weekday 0 is Sunday.
+
+    The client generates the UUID `id` of each record that it creates. The same request from the
+    same owner returns the existing record; the same `id` with another owner or body is a 409
+    `id_conflict`.
+
+    Any operation can answer `invalid_request` (400), `unauthenticated` (401), `forbidden` or
+    `account_closed` (403), `not_found` (404), `payload_too_large` (413), `rate_limited` (429) or
+    `internal_error` (500). Each operation's description lists its other codes.
+servers:
+  - url: /
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Check that the server can reach its database
+      responses:
+        '200':
+          description: The server is ready.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [status]
+                properties:
+                  status: { type: string, enum: [ok] }
+        default: { $ref: '#/components/responses/Problem' }
+  /organization:
+    get:
+      operationId: getOrganization
+      summary: Get the organization's public details
+      responses:
+        '200':
+          description: The organization.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Organization' }
+        default: { $ref: '#/components/responses/Problem' }
+  /locations:
+    get:
+      operationId: listLocations
+      summary: List the active drop-off sites
+      responses:
+        '200':
+          description: Every active location, by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Location' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /locations/{id}/rating:
+    get:
+      operationId: getLocationRating
+      summary: Get a site's rating and its five newest reviews
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The rating. A site without one has a null `rating` and no reviews.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PlaceRating' }
+        default: { $ref: '#/components/responses/Problem' }
+  /accepted-categories:
+    get:
+      operationId: listAcceptedCategories
+      summary: List the kinds of item that can be donated
+      responses:
+        '200':
+          description: Every category, in display order.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/AcceptedCategory' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /receipts:
+    post:
+      operationId: createReceipt
+      summary: Issue a receipt at a drop-off site and queue its e-mail
+      description: >-
+        422 codes: `invalid_email`, `unknown_location`, `unknown_category`, `too_far_from_site`,
+        `donation_too_old`, `donation_in_future`.
+      security: [{ session: [] }, { installation: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReceiptRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/Receipt' }
+        '201': { $ref: '#/components/responses/Receipt' }
+        default: { $ref: '#/components/responses/Problem' }
+    get:
+      operationId: listReceipts
+      summary: List the caller's receipts
+      description: >-
+        Lists this installation's guest receipts, the user's own, and those sent to the user's
+        e-mail address.
+      security: [{ session: [] }, { installation: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of receipts, newest donation first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Receipt' } }
+                  nextCursor: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
+  /receipt-totals:
+    get:
+      operationId: listReceiptTotals
+      summary: Count the caller's receipts and items by tax year
+      security: [{ session: [] }, { installation: [] }]
+      responses:
+        '200':
+          description: One entry per tax year, newest first. Void receipts do not count.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/ReceiptTotal' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /receipts/{id}:
+    get:
+      operationId: getReceipt
+      summary: Get one of the caller's receipts
+      security: [{ session: [] }, { installation: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/Receipt' }
+        default: { $ref: '#/components/responses/Problem' }
+  /receipts/{id}/retry:
+    post:
+      operationId: retryReceiptEmail
+      summary: Queue a failed receipt e-mail again
+      security: [{ session: [] }, { installation: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/Receipt' }
+        default: { $ref: '#/components/responses/Problem' }
+  /receipts/{id}/pdf-link:
+    post:
+      operationId: createReceiptPdfLink
+      summary: Create a two-minute link to a receipt's PDF
+      security: [{ session: [] }, { installation: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '201': { $ref: '#/components/responses/DownloadLink' }
+        default: { $ref: '#/components/responses/Problem' }
+  /downloads/{token}:
+    get:
+      operationId: getDownload
+      summary: Fetch a private file through a short-lived link
+      parameters:
+        - { name: token, in: path, required: true, schema: { type: string, maxLength: 100 } }
+      responses:
+        '200': { $ref: '#/components/responses/File' }
+        default: { $ref: '#/components/responses/Problem' }
+  /files/{id}:
+    get:
+      operationId: getPublicFile
+      summary: Fetch a public file, such as a cover image or a newsletter
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/File' }
+        default: { $ref: '#/components/responses/Problem' }
+components:
+  securitySchemes:
+    installation:
+      type: apiKey
+      in: header
+      name: X-Installation-Token
+      description: A random secret of 22 to 200 characters that owns a guest's records.
+    session:
+      type: http
+      scheme: bearer
+      description: The session token of any account, active or closed.
+    activeAccount:
+      type: http
+      scheme: bearer
+      description: The session token of an active account.
+    staff:
+      type: http
+      scheme: bearer
+      description: The session token of an active staff account.
+  parameters:
+    Id: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: { type: string, maxLength: 200 }
+    Limit:
+      name: limit
+      in: query
+      schema: { type: integer, minimum: 1, maximum: 100, default: 30 }
+  requestBodies:
+    Image:
+      description: The bytes of one image of at most 8 MB and 40 megapixels.
+      required: true
+      content:
+        image/*:
+          schema: { type: string, format: binary }
+  responses:
+    Problem:
+      description: The request failed.
+      content:
+        application/problem+json:
+          schema: { $ref: '#/components/schemas/Problem' }
+    File:
+      description: The file's bytes.
+      content:
+        '*/*':
+          schema: { type: string, format: binary }
+    DownloadLink:
+      description: A link that works for two minutes without a token.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/DownloadLink' }
+    Receipt:
+      description: The receipt.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Receipt' }
+  schemas:
+    Problem:
+      type: object
+      required: [type, title, status, code, detail]
+      properties:
+        type: { type: string }
+        title: { type: string }
+        status: { type: integer }
+        code: { type: string }
+        detail: { type: string }
+        retryAfterSeconds: { type: integer }
+        errors:
+          type: array
+          items:
+            type: object
+            properties:
+              path: { type: string }
+              message: { type: string }
+    Latitude: { type: number, minimum: -90, maximum: 90 }
+    Longitude: { type: number, minimum: -180, maximum: 180 }
+    DownloadLink:
+      type: object
+      additionalProperties: false
+      required: [url, fileName, expiresAt]
+      properties:
+        url: { type: string }
+        fileName: { type: string }
+        expiresAt: { type: string, format: date-time }
+    Organization:
+      type: object
+      additionalProperties: false
+      required: [name, story, impact, warehouse, shiftRoles]
+      properties:
+        name: { type: string }
+        legalName: { type: string, nullable: true }
+        ein: { type: string, nullable: true }
+        address: { type: string, nullable: true }
+        email: { type: string, nullable: true }
+        phone: { type: string, nullable: true }
+        website: { type: string, nullable: true }
+        story: { type: string, description: Markdown. }
+        impact:
+          type: array
+          items:
+            type: object
+            required: [label, value]
+            properties:
+              label: { type: string }
+              value: { type: integer }
+        warehouse:
+          type: object
+          nullable: true
+          description: Null until staff set it.
+          required: [name, lat, lng]
+          properties:
+            name: { type: string }
+            address: { type: string, nullable: true }
+            lat: { $ref: '#/components/schemas/Latitude' }
+            lng: { $ref: '#/components/schemas/Longitude' }
+        shiftRoles: { type: array, items: { type: string } }
+    HoursInterval:
+      type: object
+      description: A `close` earlier than `open` is on the next day. `24:00` is a valid `close`.
+      additionalProperties: false
+      required: [weekday, open, close]
+      properties:
+        weekday: { type: integer, minimum: 0, maximum: 6 }
+        open: { type: string, pattern: '^\d\d:\d\d$' }
+        close: { type: string, pattern: '^\d\d:\d\d$' }
+    Location:
+      type: object
+      additionalProperties: false
+      required: [id, name, address, lat, lng, donationHours, closedDates, timezone, active, notes]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        address: { type: string }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        placeId: { type: string, nullable: true }
+        storeHours:
+          type: array
+          nullable: true
+          items: { $ref: '#/components/schemas/HoursInterval' }
+        donationHours: { type: array, items: { $ref: '#/components/schemas/HoursInterval' } }
+        closedDates: { type: array, items: { type: string, format: date } }
+        timezone: { type: string }
+        active: { type: boolean }
+        notes: { type: string }
+        rating: { type: number, nullable: true }
+        ratingCount: { type: integer, nullable: true }
+    PlaceRating:
+      type: object
+      additionalProperties: false
+      required: [placeId, rating, count, reviews, fetchedAt]
+      properties:
+        placeId: { type: string, nullable: true }
+        rating: { type: number, nullable: true }
+        count: { type: integer }
+        reviews:
+          type: array
+          maxItems: 5
+          items:
+            type: object
+            required: [author, rating, text, time]
+            properties:
+              author: { type: string }
+              rating: { type: integer }
+              text: { type: string }
+              time: { type: string, format: date-time }
+        fetchedAt: { type: string, format: date-time, nullable: true }
+    AcceptedCategory:
+      type: object
+      additionalProperties: false
+      required: [id, name, section, icon, summary, status, note, keywords]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        section: { type: string }
+        icon: { type: string, description: A Material Design Icons name. }
+        summary: { type: string }
+        status: { type: string, enum: [accepted, accepted_note] }
+        note: { type: string }
+        keywords: { type: array, items: { type: string } }
+    ReceiptItem:
+      type: object
+      additionalProperties: false
+      required: [category, qty, condition]
+      properties:
+        category: { type: string, maxLength: 100, description: The name of an accepted category. }
+        qty: { type: integer, minimum: 1, maximum: 99 }
+        condition: { type: string, enum: [working, not_working] }
+        description: { type: string, maxLength: 200 }
+    ReceiptRequest:
+      type: object
+      additionalProperties: false
+      required: [id, locationId, email, donorName, items, lat, lng]
+      properties:
+        id: { type: string, format: uuid }
+        locationId: { type: string, format: uuid }
+        email: { type: string, maxLength: 254 }
+        donorName: { type: string, pattern: '\S', maxLength: 120 }
+        items:
+          type: array
+          minItems: 1
+          maxItems: 50
+          items: { $ref: '#/components/schemas/ReceiptItem' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        donatedAt:
+          type: string
+          format: date-time
+          description: Up to 7 days ago. Defaults to the server's time.
+    Receipt:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          number,
+          verificationCode,
+          locationId,
+          siteName,
+          siteAddress,
+          issuer,
+          donorName,
+          email,
+          items,
+          donatedAt,
+          donationDate,
+          createdAt,
+          issueDate,
+          emailStatus,
+          isVoid,
+        ]
+      properties:
+        id: { type: string, format: uuid }
+        number: { type: string }
+        verificationCode: { type: string }
+        locationId: { type: string, format: uuid, nullable: true }
+        siteName: { type: string }
+        siteAddress: { type: string }
+        issuer:
+          type: object
+          required: [legalName, address, ein]
+          properties:
+            legalName: { type: string }
+            address: { type: string }
+            ein: { type: string }
+            email: { type: string, nullable: true }
+            phone: { type: string, nullable: true }
+        donorName: { type: string }
+        email: { type: string }
+        items: { type: array, items: { $ref: '#/components/schemas/ReceiptItem' } }
+        donatedAt: { type: string, format: date-time }
+        donationDate: { type: string, format: date, description: In the site's timezone. }
+        createdAt: { type: string, format: date-time }
+        issueDate: { type: string, format: date, description: In the site's timezone. }
+        emailStatus: { type: string, enum: [queued, sent, failed] }
+        isVoid: { type: boolean }
+    ReceiptTotal:
+      type: object
+      additionalProperties: false
+      required: [taxYear, receiptCount, itemCount]
+      properties:
+        taxYear: { type: integer }
+        receiptCount: { type: integer }
+        itemCount: { type: integer }

@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export function createAdminRouter(_context) {
+  return Router();
+}

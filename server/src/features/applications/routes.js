@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export function createApplicationRouter(_context) {
+  return Router();
+}

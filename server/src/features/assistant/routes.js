@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export function createAssistantRouter(_context) {
+  return Router();
+}

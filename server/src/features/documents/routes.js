@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export function createDocumentRouter(_context) {
+  return Router();
+}

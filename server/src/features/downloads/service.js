@@ -1,0 +1,32 @@
+import { MINUTE_MS } from '@respruce/rules';
+import { generateToken, hashToken } from '../../secrets.js';
+
+const DOWNLOAD_LINK_LIFETIME_MS = 2 * MINUTE_MS;
+
+/** Stores a private file and returns a short-lived link that opens it without a session token. */
+export async function createDownloadLink(
+  { database, clock, config },
+  { fileName, contentType, content },
+) {
+  const token = generateToken();
+  const expiresAt = new Date(clock.now().getTime() + DOWNLOAD_LINK_LIFETIME_MS);
+  await database('downloads').insert({
+    tokenHash: hashToken(token),
+    fileName,
+    contentType,
+    content,
+    expiresAt,
+  });
+  return { url: `${config.publicBaseUrl}/downloads/${token}`, fileName, expiresAt };
+}
+
+export function findDownload({ database, clock }, token) {
+  return database('downloads')
+    .where({ tokenHash: hashToken(token) })
+    .where('expiresAt', '>', clock.now())
+    .first();
+}
+
+export function deleteExpiredDownloads({ database, clock }) {
+  return database('downloads').where('expiresAt', '<=', clock.now()).delete();
+}

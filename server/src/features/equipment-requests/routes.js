@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export function createEquipmentRequestRouter(_context) {
+  return Router();
+}

@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export function createNotificationRouter(_context) {
+  return Router();
+}

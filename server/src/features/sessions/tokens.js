@@ -1,0 +1,37 @@
+import { DAY_MS, HOUR_MS } from '@respruce/rules';
+import { generateToken, hashToken } from '../../secrets.js';
+
+export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+
+// last_used_at is written at most this often, so that most requests only read.
+const LAST_USED_RESOLUTION_MS = HOUR_MS;
+
+export async function createSessionToken({ database, clock }, userId) {
+  const token = generateToken();
+  const now = clock.now();
+  await database('sessions').insert({
+    tokenHash: hashToken(token),
+    userId,
+    createdAt: now,
+    lastUsedAt: now,
+  });
+  return token;
+}
+
+/** Returns the current user row for a live session token, and extends the session. */
+export async function findSessionUser({ database, clock }, token) {
+  const now = clock.now();
+  const tokenHash = hashToken(token);
+  const row = await database('sessions')
+    .join('users', 'users.id', 'sessions.userId')
+    .where({ tokenHash, deletedAt: null })
+    .where('lastUsedAt', '>', new Date(now - SESSION_IDLE_TIMEOUT_MS))
+    .first('users.*', 'lastUsedAt');
+  if (!row) return undefined;
+
+  const { lastUsedAt, ...user } = row;
+  if (now - lastUsedAt > LAST_USED_RESOLUTION_MS) {
+    await database('sessions').where({ tokenHash }).update({ lastUsedAt: now });
+  }
+  return user;
+}

@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { createSessionToken } from '../../src/features/sessions/tokens.js';
+import { generateToken } from '../../src/secrets.js';
+
+export async function createUser({ database, clock }, overrides = {}) {
+  const [user] = await database('users')
+    .insert({
+      displayName: 'Robin Pelletier',
+      email: `user-${randomUUID().slice(0, 8)}@example.org`,
+      role: 'volunteer',
+      accountStatus: 'active',
+      badgeCode: generateToken(),
+      createdAt: clock.now(),
+      ...overrides,
+    })
+    .returning('*');
+  return user;
+}
+
+/** Pass the returned `headers` to supertest's `set`. */
+export async function createSignedInUser(context, overrides) {
+  const user = await createUser(context, overrides);
+  const token = await createSessionToken(context, user.id);
+  return { user, token, headers: { Authorization: `Bearer ${token}` } };
+}
+
+export function buildGuest() {
+  return { headers: { 'X-Installation-Token': generateToken() } };
+}
