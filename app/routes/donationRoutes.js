@@ -1,0 +1,5 @@
+import AcceptedItemsScreen from '../../screens/donate/AcceptedItemsScreen';
+
+export const donationRoutes = [
+  { name: 'AcceptedItems', component: AcceptedItemsScreen, path: 'accepted-items' },
+];

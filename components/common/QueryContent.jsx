@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { isPermanentFailure } from '../../services/api/ApiError';
+import { spacing } from '../../styles/theme';
+import { FadeInView } from '../ui';
+import ErrorState from './ErrorState';
+import ListSkeleton from './ListSkeleton';
+import OfflineBanner from './OfflineBanner';
+import ScreenScrollView from './ScreenScrollView';
+
+/**
+ * Shows the state of a react-query result: `skeleton` while it loads, an error with Retry when
+ * there is nothing to show, and otherwise `children(data)`, under the Offline banner if the last
+ * request failed.
+ */
+export default function QueryContent({ query, skeleton = <ListSkeleton />, maxWidth, children }) {
+  const { data, error } = query;
+
+  if (error && (data === undefined || isPermanentFailure(error))) {
+    return (
+      <ScreenScrollView>
+        <ErrorState error={error} onRetry={query.refetch} />
+      </ScreenScrollView>
+    );
+  }
+  if (data === undefined) {
+    return (
+      <ScreenScrollView
+        accessible
+        role="progressbar"
+        aria-label="Loading"
+        maxWidth={maxWidth}
+        scrollEnabled={false}
+      >
+        {skeleton}
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <FadeInView style={styles.content}>
+      {error && <OfflineBanner query={query} style={styles.banner} />}
+      {children(data)}
+    </FadeInView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  banner: { marginTop: spacing.lg, marginHorizontal: spacing.lg },
+});

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../styles/theme';
+import { IconButton, Text } from '../ui';
+
+/** The title row of a header. Every screen but a tab gets a Back button. */
+export default function ScreenTitle({ title, subtitle, action, onBack }) {
+  const navigation = useNavigation();
+  const isTabScreen = navigation.getState().type === 'tab';
+  return (
+    <View style={styles.row}>
+      {!isTabScreen && (
+        <IconButton
+          variant="header"
+          icon="chevron-left"
+          label="Back"
+          onPress={onBack ?? navigation.goBack}
+        />
+      )}
+      <View style={styles.text}>
+        <Text
+          role="heading"
+          variant="title"
+          color="onHeader"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+        >
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1 },
+});

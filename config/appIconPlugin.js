@@ -1,0 +1,1 @@
+module.exports = ['expo-alternate-app-icons', []];

@@ -1,0 +1,3 @@
+export function createFakeAppIcon(_deviceState) {
+  return {};
+}

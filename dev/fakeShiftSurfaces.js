@@ -1,0 +1,3 @@
+export function createFakeShiftSurfaces(_deviceState) {
+  return {};
+}

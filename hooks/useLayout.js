@@ -1,0 +1,16 @@
+import { useWindowDimensions } from 'react-native';
+
+const TABLET_MIN_SHORT_SIDE = 600;
+const FULL_SIDEBAR_MIN_WINDOW_WIDTH = 1000;
+const FULL_SIDEBAR_WIDTH = 250;
+const COMPACT_SIDEBAR_WIDTH = 104;
+
+/** `screenWidth` is the width left for a screen beside the tablet sidebar. */
+export function useLayout() {
+  const { width, height, fontScale } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= TABLET_MIN_SHORT_SIDE;
+  const isSidebarCompact = width < FULL_SIDEBAR_MIN_WINDOW_WIDTH;
+  const sidebarWidth = isSidebarCompact ? COMPACT_SIDEBAR_WIDTH : FULL_SIDEBAR_WIDTH;
+  const screenWidth = isTablet ? width - sidebarWidth : width;
+  return { isTablet, isSidebarCompact, sidebarWidth, screenWidth, screenHeight: height, fontScale };
+}

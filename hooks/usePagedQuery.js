@@ -1,0 +1,20 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+function flattenPages({ pages }) {
+  return pages.flatMap((page) => page.items);
+}
+
+/**
+ * Reads a `{ items, nextCursor? }` list through `fetchPage(cursor)` and keeps its first pages for
+ * offline use. The result's `data` is the items of every loaded page.
+ */
+export function usePagedQuery({ fetchPage, ...queryOptions }) {
+  return useInfiniteQuery({
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+    meta: { persist: true },
+    ...queryOptions,
+  });
+}

@@ -1,0 +1,79 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+// Raise this when a cached response changes shape; the old cache is then fetched again.
+const CACHE_VERSION = '1';
+// Android limits one AsyncStorage value to about 2 MB.
+const MAX_PERSISTED_PAGE_COUNT = 3;
+const PRIVATE_KEY_PREFIX = 'private';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // With networkMode 'always', a request made offline fails and shows the Offline banner.
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: 'always',
+      retry: false,
+      staleTime: 30_000,
+      gcTime: Infinity,
+    },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+function limitPages(data) {
+  if (!data?.pages) return data;
+  return {
+    pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+  };
+}
+
+function createPersistOptions() {
+  return {
+    queryClient,
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'respruce.queries' }),
+    buster: CACHE_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      // A query opts in with `meta: { persist: true }`, and keeps its data after a failed refetch.
+      shouldDehydrateQuery: (query) =>
+        Boolean(query.meta?.persist) && query.state.data !== undefined,
+      serializeData: limitPages,
+    },
+  };
+}
+
+let stopPersisting;
+
+/** Replaces the in-memory cache with the saved one, and saves later changes once a second. */
+export async function loadQueryCache() {
+  stopPersisting?.();
+  queryClient.clear();
+  const options = createPersistOptions();
+  // The library deletes an unreadable cache before it rejects, and the server has the same data.
+  await persistQueryClientRestore(options).catch(console.warn);
+  // Restored data shows at once, and is fetched again however recent it is.
+  await queryClient.invalidateQueries();
+  stopPersisting = persistQueryClientSubscribe(options);
+}
+
+/** Saves the cache without waiting for the next throttled write. */
+export function saveQueryCache() {
+  return persistQueryClientSave(createPersistOptions());
+}
+
+export function getPrivateQueryKey(userId, ...keyParts) {
+  return [PRIVATE_KEY_PREFIX, userId ?? 'guest', ...keyParts];
+}
+
+export function removePrivateQueries() {
+  queryClient.removeQueries({ queryKey: [PRIVATE_KEY_PREFIX] });
+  return saveQueryCache();
+}

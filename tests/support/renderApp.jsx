@@ -1,0 +1,71 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
+import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import App from '../../app/App';
+import { initializeApp } from '../../app/initializeApp';
+import { registerBackgroundHandlers } from '../../app/registerBackgroundHandlers';
+import { createFakeDevice } from '../../dev/createFakeDevice';
+import { saveQueryCache } from '../../services/queryCache';
+import { startSession } from '../../services/session';
+import { usePositionStore } from '../../stores/positionStore';
+import { updateSettings } from '../../stores/settingsStore';
+import { hideToast } from '../../stores/toastStore';
+
+// Under the React Native presets, axios resolves to a build that cannot open a socket.
+const httpAdapter = require('axios/dist/node/axios.cjs').getAdapter('http');
+
+async function launchApp(device, path) {
+  // Responses from the real server arrive at any time, not only inside act().
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+  usePositionStore.setState(usePositionStore.getInitialState());
+  hideToast();
+  Linking.getInitialURL.mockResolvedValue(path ? `respruce://${path}` : null);
+
+  // initializeApp runs once per device object, so a copy makes it load from storage again.
+  const launchDevice = { ...device };
+  registerBackgroundHandlers(launchDevice);
+  await initializeApp(launchDevice);
+  await renderAsync(<App device={launchDevice} />);
+}
+
+/**
+ * Installs and launches the whole app against `server`, with the fakes from dev/.
+ *
+ * @param {object} [options]
+ * @param {string} [options.path] A deep link to open, without the scheme.
+ * @param {{ token: string, user: object }} [options.session] Starts signed in.
+ * @param {object} [options.deviceState] See dev/createFakeDevice.js.
+ * @param {object} [options.adapters] Replaces whole fakes.
+ */
+export async function renderApp(server, options = {}) {
+  const { path, session, deviceState, adapters, onboardingDone = true } = options;
+  const device = {
+    ...createFakeDevice({
+      apiUrl: server.url,
+      httpAdapter,
+      initialState: { locationPermission: 'granted', ...deviceState },
+    }),
+    ...adapters,
+  };
+
+  await AsyncStorage.clear();
+  await initializeApp(device);
+  await updateSettings({ onboardingDone });
+  if (session) await startSession(session);
+  await saveQueryCache();
+  await launchApp(device, path);
+
+  return {
+    device,
+    user: userEvent.setup(),
+    setDeviceState: (changes) => act(async () => device.state.setState(changes)),
+    returnToForeground: () => act(async () => focusManager.onFocus()),
+    /** Quits and launches the app again, keeping only what it has stored. */
+    async restartApp(restartPath) {
+      await screen.unmountAsync();
+      await saveQueryCache();
+      await launchApp(device, restartPath);
+    },
+  };
+}
