@@ -188,6 +188,121 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/File' }
         default: { $ref: '#/components/responses/Problem' }
+  /assistant:
+    post:
+      operationId: askAssistant
+      summary: Answer a question from the FAQ, accepted categories, sites and events
+      description: |
+        A device gets 20 answers per local day, then `question_limit_reached` (429). The question
+        is neither stored nor logged. Send no token with this request.
+      parameters:
+        - name: X-Device-Id
+          in: header
+          required: true
+          description: A random id that is used only to count questions.
+          schema: { type: string, minLength: 1, maxLength: 200 }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [question]
+              properties:
+                question: { type: string, maxLength: 500, pattern: '\S' }
+                lat: { $ref: '#/components/schemas/Latitude' }
+                lng: { $ref: '#/components/schemas/Longitude' }
+      responses:
+        '200':
+          description: The answer.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AssistantAnswer' }
+        default: { $ref: '#/components/responses/Problem' }
+  /hours-letters/preview:
+    get:
+      operationId: previewHoursLetter
+      summary: Count the shifts that an hours letter would include and leave out
+      description: Can answer `invalid_date_range` (422).
+      security: [{ session: [] }]
+      parameters:
+        - { name: from, in: query, required: true, schema: { type: string, format: date } }
+        - { name: to, in: query, required: true, schema: { type: string, format: date } }
+      responses:
+        '200':
+          description: The totals of the letter, and the shifts that it would leave out.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/HoursLetterPreview' }
+        default: { $ref: '#/components/responses/Problem' }
+  /hours-letters:
+    post:
+      operationId: createHoursLetter
+      summary: Issue a letter for the caller's shifts that began from `from` through `to`
+      description: |
+        While the shifts are unchanged, a repeated request links to the same letter. Can answer
+        `invalid_date_range` or `no_eligible_shifts` (422), or `organization_incomplete` (409).
+      security: [{ session: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [from, to]
+              properties:
+                from: { type: string, format: date }
+                to: { type: string, format: date }
+      responses:
+        '201': { $ref: '#/components/responses/DownloadLink' }
+        default: { $ref: '#/components/responses/Problem' }
+  /giving-statements:
+    post:
+      operationId: createGivingStatement
+      summary: Issue a statement of the caller's valid receipts in one tax year
+      description: |
+        While the receipts are unchanged, a repeated request links to the same statement. Can
+        answer `no_eligible_receipts` (422) or `organization_incomplete` (409).
+      security: [{ session: [] }, { installation: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [taxYear]
+              properties:
+                taxYear: { type: integer, minimum: 1900, maximum: 2999 }
+      responses:
+        '201': { $ref: '#/components/responses/DownloadLink' }
+        default: { $ref: '#/components/responses/Problem' }
+  /pickups/{id}/certificate:
+    get:
+      operationId: getPickupCertificate
+      summary: Get the state of a pickup's data destruction certificate
+      security: [{ session: [] }, { installation: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The state. A void certificate counts as not issued.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PickupCertificate' }
+        default: { $ref: '#/components/responses/Problem' }
+  /pickups/{id}/certificate/pdf-link:
+    post:
+      operationId: createCertificatePdfLink
+      summary: Create a two-minute link to a pickup's valid certificate
+      security: [{ session: [] }, { installation: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '201': { $ref: '#/components/responses/DownloadLink' }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   securitySchemes:
     installation:
@@ -454,3 +569,67 @@ components:
         taxYear: { type: integer }
         receiptCount: { type: integer }
         itemCount: { type: integer }
+    AssistantAnswer:
+      type: object
+      additionalProperties: false
+      required: [answer, locationIds, topics, remainingQuestionCount]
+      properties:
+        answer: { type: string, description: Plain text. }
+        locationIds: { type: array, items: { type: string, format: uuid } }
+        topics:
+          type: array
+          description: Best first.
+          minItems: 1
+          items:
+            type: string
+            enum:
+              - accepted_item
+              - nearest_site
+              - site_hours
+              - data_security
+              - tax_receipt
+              - pickup
+              - cost
+              - volunteering
+              - time_clock
+              - equipment_request
+              - events
+              - about
+              - out_of_scope
+        remainingQuestionCount: { type: integer }
+    HoursLetterPreview:
+      type: object
+      additionalProperties: false
+      required: [shiftCount, netMinutes, roleTotals, excludedShifts]
+      properties:
+        shiftCount: { type: integer }
+        netMinutes: { type: integer }
+        roleTotals:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [role, shiftCount, netMinutes]
+            properties:
+              role: { type: string }
+              shiftCount: { type: integer }
+              netMinutes: { type: integer }
+        excludedShifts:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [id, clockIn, reason]
+            properties:
+              id: { type: string, format: uuid }
+              clockIn: { type: string, format: date-time }
+              reason: { type: string, enum: [open, unreviewed, correction_pending] }
+    PickupCertificate:
+      type: object
+      additionalProperties: false
+      required: [status]
+      properties:
+        status: { type: string, enum: [none, pending, issued] }
+        number: { type: string }
+        issueDate: { type: string, format: date }
+        driveCount: { type: integer }
