@@ -188,6 +188,104 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/File' }
         default: { $ref: '#/components/responses/Problem' }
+  /news:
+    get:
+      operationId: listNewsPosts
+      summary: List the published news posts
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of posts, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NewsPostPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /news/{id}:
+    get:
+      operationId: getNewsPost
+      summary: Get a published news post
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The post.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NewsPost' }
+        default: { $ref: '#/components/responses/Problem' }
+  /news/{id}/page:
+    get:
+      operationId: getNewsPostWebPage
+      summary: Get a published news post as a web page, for sharing
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The page.
+          content:
+            text/html:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
+  /newsletters:
+    get:
+      operationId: listNewsletters
+      summary: List the newsletter issues
+      responses:
+        '200':
+          description: The 300 newest issues, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Newsletter' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /videos:
+    get:
+      operationId: listVideos
+      summary: List the Fun Finds videos
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of videos, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VideoPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /videos/{id}:
+    get:
+      operationId: getVideo
+      summary: Get a Fun Finds video
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The video.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Video' }
+        default: { $ref: '#/components/responses/Problem' }
+  /events:
+    get:
+      operationId: listEvents
+      summary: List the collection events that have not ended
+      description: A cancelled event stays listed until its end, so that apps can tell their users.
+      responses:
+        '200':
+          description: The 200 soonest events, soonest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Event' } }
+        default: { $ref: '#/components/responses/Problem' }
   /assistant:
     post:
       operationId: askAssistant
@@ -569,6 +667,69 @@ components:
         taxYear: { type: integer }
         receiptCount: { type: integer }
         itemCount: { type: integer }
+    NewsPost:
+      type: object
+      additionalProperties: false
+      required: [id, title, summary, body, coverUrl, pageUrl, publishedAt]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        summary: { type: string }
+        body: { type: string, description: Markdown. }
+        coverUrl: { type: string, nullable: true }
+        pageUrl: { type: string, description: A public web page with the post. }
+        publishedAt: { type: string, format: date-time }
+    NewsPostPage:
+      type: object
+      additionalProperties: false
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/NewsPost' } }
+        nextCursor: { type: string }
+    Newsletter:
+      type: object
+      additionalProperties: false
+      required: [id, year, title, issueDate, pdfUrl, sizeBytes, coverUrl]
+      properties:
+        id: { type: string, format: uuid }
+        year: { type: integer }
+        title: { type: string }
+        issueDate: { type: string, format: date }
+        pdfUrl: { type: string, description: Changes when staff replace the PDF. }
+        sizeBytes: { type: integer, description: The size of the PDF. }
+        coverUrl: { type: string, nullable: true }
+    Video:
+      type: object
+      additionalProperties: false
+      required: [id, videoId, title, description, thumbnail, publishedAt]
+      properties:
+        id: { type: string, format: uuid }
+        videoId: { type: string, pattern: '^[\w-]{11}$', description: The YouTube video id. }
+        title: { type: string }
+        description: { type: string }
+        thumbnail: { type: string, description: An image URL. }
+        publishedAt: { type: string, format: date-time }
+    VideoPage:
+      type: object
+      additionalProperties: false
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Video' } }
+        nextCursor: { type: string }
+    Event:
+      type: object
+      additionalProperties: false
+      required: [id, title, description, address, lat, lng, startsAt, endsAt, status]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        description: { type: string }
+        address: { type: string }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        startsAt: { type: string, format: date-time }
+        endsAt: { type: string, format: date-time }
+        status: { type: string, enum: [published, cancelled] }
     AssistantAnswer:
       type: object
       additionalProperties: false
