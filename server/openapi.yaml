@@ -286,6 +286,155 @@ paths:
                 properties:
                   items: { type: array, items: { $ref: '#/components/schemas/Event' } }
         default: { $ref: '#/components/responses/Problem' }
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: List the user's notifications of the last 90 days
+      security: [{ session: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200': { $ref: '#/components/responses/NotificationList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /notifications/unread-count:
+    get:
+      operationId: getUnreadNotificationCount
+      summary: Count the user's unread notifications
+      security: [{ session: [] }]
+      responses:
+        '200':
+          description: The count.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UnreadNotificationCount' }
+        default: { $ref: '#/components/responses/Problem' }
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      summary: Mark the notifications in `ids` as read, or all of them without `ids`
+      security: [{ session: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                ids: { $ref: '#/components/schemas/NotificationIds' }
+      responses:
+        '204': { description: They are marked as read. }
+        default: { $ref: '#/components/responses/Problem' }
+  /notifications/undelivered:
+    get:
+      operationId: listUndeliveredNotifications
+      summary: List the alerts that the registered device has yet to raise
+      description: >-
+        Up to 20 unread notifications of the last 3 days, oldest first. The list is empty unless
+        `X-Push-Token` is the user's stored `pushToken`.
+      security: [{ session: [] }]
+      parameters:
+        - name: X-Push-Token
+          in: header
+          required: true
+          schema: { $ref: '#/components/schemas/PushToken' }
+      responses:
+        '200': { $ref: '#/components/responses/NotificationList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /notifications/delivered:
+    post:
+      operationId: markNotificationsDelivered
+      summary: Acknowledge the alerts that the device has raised
+      security: [{ session: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [ids]
+              properties:
+                ids: { $ref: '#/components/schemas/NotificationIds' }
+      responses:
+        '204': { description: They are marked as delivered. }
+        default: { $ref: '#/components/responses/Problem' }
+  /notification-preferences:
+    get:
+      operationId: getNotificationPreferences
+      summary: Get the kinds of notification that the user accepts
+      security: [{ session: [] }]
+      responses:
+        '200': { $ref: '#/components/responses/NotificationPrefs' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateNotificationPreferences
+      summary: Change some preferences, or register the device that raises alerts
+      security: [{ session: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationPrefsChanges' }
+      responses:
+        '200': { $ref: '#/components/responses/NotificationPrefs' }
+        default: { $ref: '#/components/responses/Problem' }
+  /equipment-requests:
+    post:
+      operationId: createEquipmentRequest
+      summary: Request refurbished equipment for an organization
+      security: [{ activeAccount: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewEquipmentRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/EquipmentRequest' }
+        '201': { $ref: '#/components/responses/EquipmentRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+    get:
+      operationId: listEquipmentRequests
+      summary: List the user's equipment requests
+      security: [{ session: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of requests, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/EquipmentRequest' } }
+                  nextCursor: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
+  /equipment-requests/{id}:
+    get:
+      operationId: getEquipmentRequest
+      summary: Get one of the user's equipment requests
+      security: [{ session: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/EquipmentRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+  /equipment-requests/{id}/cancel:
+    post:
+      operationId: cancelEquipmentRequest
+      summary: Cancel a submitted equipment request
+      description: '409 code: `status_conflict`, when staff have already decided.'
+      security: [{ activeAccount: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/EquipmentRequest' }
+        default: { $ref: '#/components/responses/Problem' }
   /assistant:
     post:
       operationId: askAssistant
@@ -459,6 +608,27 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Receipt' }
+    NotificationList:
+      description: The notifications.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [items]
+            properties:
+              items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+              nextCursor: { type: string }
+    NotificationPrefs:
+      description: The user's preferences.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/NotificationPrefs' }
+    EquipmentRequest:
+      description: The equipment request.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/EquipmentRequest' }
   schemas:
     Problem:
       type: object
@@ -730,6 +900,91 @@ components:
         startsAt: { type: string, format: date-time }
         endsAt: { type: string, format: date-time }
         status: { type: string, enum: [published, cancelled] }
+    Notification:
+      type: object
+      additionalProperties: false
+      required: [id, kind, title, body, path, createdAt, isRead]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { type: string, enum: [events, news, shifts, equipment, pickups] }
+        title: { type: string }
+        body: { type: string }
+        path: { type: string, description: 'The deep link that a tap opens, without its scheme.' }
+        createdAt: { type: string, format: date-time }
+        isRead: { type: boolean }
+    NotificationIds:
+      type: array
+      maxItems: 100
+      items: { type: string, format: uuid }
+    UnreadNotificationCount:
+      type: object
+      additionalProperties: false
+      required: [unreadCount]
+      properties:
+        unreadCount: { type: integer }
+    PushToken: { type: string, minLength: 16, maxLength: 200 }
+    NotificationPrefs:
+      type: object
+      additionalProperties: false
+      required: [events, news, shifts, equipment]
+      properties:
+        events: { type: boolean }
+        news: { type: boolean }
+        shifts: { type: boolean }
+        equipment: { type: boolean }
+    NotificationPrefsChanges:
+      type: object
+      additionalProperties: false
+      minProperties: 1
+      properties:
+        events: { type: boolean }
+        news: { type: boolean }
+        shifts: { type: boolean }
+        equipment: { type: boolean }
+        pushToken: { $ref: '#/components/schemas/PushToken' }
+    NewEquipmentRequest:
+      type: object
+      additionalProperties: false
+      required: [id, org, itemType, qty, purpose]
+      properties:
+        id: { type: string, format: uuid }
+        org: { type: string, pattern: '\S', maxLength: 120 }
+        itemType: { type: string, pattern: '\S', maxLength: 60 }
+        qty: { type: integer, minimum: 1, maximum: 500 }
+        purpose: { type: string, pattern: '\S', maxLength: 1000 }
+    EquipmentRequest:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          userId,
+          org,
+          itemType,
+          qty,
+          purpose,
+          status,
+          staffNote,
+          createdAt,
+          approvedAt,
+          closedAt,
+        ]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        org: { type: string }
+        itemType: { type: string }
+        qty: { type: integer }
+        purpose: { type: string }
+        status: { type: string, enum: [submitted, approved, fulfilled, cancelled, declined] }
+        staffNote: { type: string, description: The note that came with the latest decision. }
+        createdAt: { type: string, format: date-time }
+        approvedAt: { type: string, format: date-time, nullable: true }
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When it was fulfilled, declined or cancelled.
     AssistantAnswer:
       type: object
       additionalProperties: false
