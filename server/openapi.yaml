@@ -188,6 +188,152 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/File' }
         default: { $ref: '#/components/responses/Problem' }
+  /sign-in-codes:
+    post:
+      operationId: requestSignInCode
+      summary: E-mail a six-digit sign-in code
+      description: >-
+        The response is the same whether or not the address has an account. A code replaces the
+        previous one, and works once, for 10 minutes and five attempts. 422 code: `invalid_email`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [email]
+              properties:
+                email: { type: string, maxLength: 254 }
+      responses:
+        '204': { description: If the address has an account then a code is on its way. }
+        default: { $ref: '#/components/responses/Problem' }
+  /sessions:
+    post:
+      operationId: createSession
+      summary: Sign in with a code or a password
+      description: >-
+        Every refusal is a 401 `invalid_credentials`, whether the address is unknown or the password
+        or code is wrong, used or expired.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Credentials' }
+      responses:
+        '201':
+          description: The new session. It expires after 90 days without a request.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Problem' }
+  /sessions/current:
+    delete:
+      operationId: deleteSession
+      summary: Revoke the session token of this request
+      security: [{ session: [] }]
+      responses:
+        '204': { description: The token no longer works. }
+        default: { $ref: '#/components/responses/Problem' }
+  /me:
+    get:
+      operationId: getAccount
+      summary: Get the signed-in user
+      security: [{ session: [] }]
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteAccount
+      summary: Delete the signed-in user's account
+      description: >-
+        Shifts stay under the user's name without coordinates, and issued receipts stay. 409 code:
+        `last_staff_account`.
+      security: [{ session: [] }]
+      responses:
+        '204': { description: The account is deleted and its sessions are revoked. }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/password:
+    put:
+      operationId: setPassword
+      summary: Set or change the password, and revoke the user's other sessions
+      description: >-
+        Needs `currentPassword` or a sign-in `code`, unless this session began with a code in the
+        last 10 minutes. 422 codes: `confirmation_required`, `confirmation_failed`.
+      security: [{ session: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/photo:
+    put:
+      operationId: setBadgePhoto
+      summary: Replace the badge photo
+      description: '422 code: `invalid_image`. 413 code: `image_too_large`.'
+      security: [{ activeAccount: [] }]
+      requestBody: { $ref: '#/components/requestBodies/Image' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteBadgePhoto
+      summary: Remove the badge photo
+      security: [{ session: [] }]
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/wallet-pass-link:
+    post:
+      operationId: createWalletPassLink
+      summary: Create a two-minute link to the badge as a signed .pkpass file
+      description: '409 code: `wallet_unavailable`, when the server has no pass certificate.'
+      security: [{ activeAccount: [] }]
+      responses:
+        '201': { $ref: '#/components/responses/DownloadLink' }
+        default: { $ref: '#/components/responses/Problem' }
+  /badge-scans:
+    post:
+      operationId: scanBadge
+      summary: Check the text of a scanned QR code
+      security: [{ staff: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [code]
+              properties:
+                code:
+                  { type: string, maxLength: 7089, description: Any text that a QR code can hold. }
+      responses:
+        '200':
+          description: The result. A closed account's code and an unknown code get the same one.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BadgeScan' }
+        default: { $ref: '#/components/responses/Problem' }
+  /applications:
+    post:
+      operationId: createApplication
+      summary: Apply to become a volunteer or member
+      description: >-
+        The response is the same whether or not the address has an account. 422 code:
+        `invalid_email`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ApplicationRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/Application' }
+        '201': { $ref: '#/components/responses/Application' }
+        default: { $ref: '#/components/responses/Problem' }
   /news:
     get:
       operationId: listNewsPosts
@@ -608,6 +754,16 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Receipt' }
+    User:
+      description: The signed-in user.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/User' }
+    Application:
+      description: The application was received.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Application' }
     NotificationList:
       description: The notifications.
       content:
@@ -837,6 +993,91 @@ components:
         taxYear: { type: integer }
         receiptCount: { type: integer }
         itemCount: { type: integer }
+    UserRole: { type: string, enum: [volunteer, member, staff] }
+    SignInCode: { type: string, pattern: '^[0-9]{6}$' }
+    BadgePhotoUrl:
+      type: string
+      nullable: true
+      description: A `data:` URL, so the photo has no public address and shows offline.
+    User:
+      type: object
+      additionalProperties: false
+      required:
+        [id, email, displayName, photoUrl, role, accountStatus, badgeCode, hasPassword, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        displayName: { type: string }
+        photoUrl: { $ref: '#/components/schemas/BadgePhotoUrl' }
+        role: { $ref: '#/components/schemas/UserRole' }
+        accountStatus: { type: string, enum: [active, closed] }
+        badgeCode:
+          type: string
+          nullable: true
+          description: The text of the badge's QR code. Null while the account is closed.
+        hasPassword: { type: boolean }
+        createdAt: { type: string, format: date-time }
+    Credentials:
+      type: object
+      description: An address with either `password` or `code`.
+      additionalProperties: false
+      required: [email]
+      minProperties: 2
+      maxProperties: 2
+      properties:
+        email: { type: string, maxLength: 254 }
+        password: { type: string, minLength: 1, maxLength: 200 }
+        code: { $ref: '#/components/schemas/SignInCode' }
+    Session:
+      type: object
+      additionalProperties: false
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+    PasswordRequest:
+      type: object
+      additionalProperties: false
+      required: [newPassword]
+      maxProperties: 2
+      properties:
+        newPassword: { type: string, minLength: 10, maxLength: 200 }
+        currentPassword: { type: string, minLength: 1, maxLength: 200 }
+        code: { $ref: '#/components/schemas/SignInCode' }
+    BadgeScan:
+      type: object
+      additionalProperties: false
+      required: [isValid]
+      properties:
+        isValid: { type: boolean }
+        holder:
+          type: object
+          description: Present when `isValid` is true.
+          additionalProperties: false
+          required: [displayName, role, photoUrl, createdAt]
+          properties:
+            displayName: { type: string }
+            role: { $ref: '#/components/schemas/UserRole' }
+            photoUrl: { $ref: '#/components/schemas/BadgePhotoUrl' }
+            createdAt: { type: string, format: date-time }
+    ApplicationRequest:
+      type: object
+      additionalProperties: false
+      required: [id, displayName, email, role]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string, pattern: '\S', maxLength: 120 }
+        email: { type: string, maxLength: 254 }
+        role: { type: string, enum: [volunteer, member] }
+        message: { type: string, maxLength: 2000 }
+    Application:
+      type: object
+      additionalProperties: false
+      required: [id, email, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        createdAt: { type: string, format: date-time }
     NewsPost:
       type: object
       additionalProperties: false
