@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import { generateBadgeCode } from '../../src/features/badges/codes.js';
+import { hashPassword } from '../../src/features/sessions/passwords.js';
 import { createSessionToken } from '../../src/features/sessions/tokens.js';
 import { generateToken } from '../../src/secrets.js';
 
-export async function createUser({ database, clock }, overrides = {}) {
+/** `overrides` holds column values, and may hold a `password` to sign in with. */
+export async function createUser({ database, clock }, { password, ...overrides } = {}) {
   const [user] = await database('users')
     .insert({
       displayName: 'Robin Pelletier',
       email: `user-${randomUUID().slice(0, 8)}@example.org`,
       role: 'volunteer',
       accountStatus: 'active',
-      badgeCode: generateToken(),
+      badgeCode: generateBadgeCode(),
+      passwordHash: password && (await hashPassword(password)),
       createdAt: clock.now(),
       ...overrides,
     })

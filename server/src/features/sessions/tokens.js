@@ -6,12 +6,14 @@ export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 // last_used_at is written at most this often, so that most requests only read.
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
 
-export async function createSessionToken({ database, clock }, userId) {
+/** @param {'password' | 'code'} [signInMethod] */
+export async function createSessionToken({ database, clock }, userId, signInMethod = 'password') {
   const token = generateToken();
   const now = clock.now();
   await database('sessions').insert({
     tokenHash: hashToken(token),
     userId,
+    signInMethod,
     createdAt: now,
     lastUsedAt: now,
   });
@@ -34,4 +36,28 @@ export async function findSessionUser({ database, clock }, token) {
     await database('sessions').where({ tokenHash }).update({ lastUsedAt: now });
   }
   return user;
+}
+
+export function findSession({ database }, token) {
+  return database('sessions')
+    .where({ tokenHash: hashToken(token) })
+    .first();
+}
+
+export function revokeSession({ database }, token) {
+  return database('sessions')
+    .where({ tokenHash: hashToken(token) })
+    .delete();
+}
+
+export function revokeUserSessions({ database }, userId, { exceptToken } = {}) {
+  const query = database('sessions').where({ userId });
+  if (exceptToken) query.whereNot({ tokenHash: hashToken(exceptToken) });
+  return query.delete();
+}
+
+export function deleteExpiredSessions({ database, clock }) {
+  return database('sessions')
+    .where('lastUsedAt', '<=', new Date(clock.now() - SESSION_IDLE_TIMEOUT_MS))
+    .delete();
 }

@@ -1,0 +1,96 @@
+import { normalizeDisplayName } from '@respruce/rules';
+import { runInTransaction } from '../../context.js';
+import { Problem, requireRecord, STATUS_CONFLICT } from '../../http/problems.js';
+import { enqueueMessage } from '../../mail/jobs.js';
+import { generateBadgeCode } from '../badges/codes.js';
+import {
+  buildBadgeReplacedMessage,
+  buildClosedMessage,
+  buildProfileChangedMessage,
+  buildReopenedMessage,
+  buildWelcomeMessage,
+} from './messages.js';
+import { parseEmail } from './parseEmail.js';
+import { EMAIL_TAKEN, LAST_STAFF_ACCOUNT } from './problems.js';
+import { insertUser, listActiveStaffIds, lockUser, updateUser } from './queries.js';
+
+/**
+ * Creates an active account, queues its welcome message unless `sendEmail` is false, and returns
+ * the user row. Throws invalid_email or email_taken.
+ */
+export function inviteUser(context, { displayName, email, role }, { sendEmail = true } = {}) {
+  return runInTransaction(context, async (transaction) => {
+    const user = await insertUser(transaction, {
+      displayName: normalizeDisplayName(displayName),
+      email: parseEmail(email),
+      role,
+      accountStatus: 'active',
+      badgeCode: generateBadgeCode(),
+      createdAt: context.clock.now(),
+    });
+    if (!user) throw new Problem(EMAIL_TAKEN, 'email belongs to an existing account');
+    if (sendEmail) await enqueueMessage(transaction, buildWelcomeMessage(context, user));
+    return user;
+  });
+}
+
+/** Throws last_staff_account if removing the staff rights of `userId` would leave no staff. */
+export async function assertNotLastStaff(transaction, userId) {
+  // Without the lock, the last two staff accounts could remove each other at the same time.
+  await transaction.database.raw("select pg_advisory_xact_lock(hashtext('staff_accounts'))");
+  const staffIds = await listActiveStaffIds(transaction);
+  if (staffIds.length === 1 && staffIds[0] === userId) {
+    throw new Problem(LAST_STAFF_ACCOUNT, `user ${userId} is the only active staff account`);
+  }
+}
+
+/** Calls `callback(transaction, user)` with the account's row locked. Throws not_found. */
+export function runWithLockedUser(context, id, callback) {
+  return runInTransaction(context, async (transaction) =>
+    callback(transaction, requireRecord(await lockUser(transaction, id), `user ${id}`)),
+  );
+}
+
+function assertAccountStatus({ id, accountStatus }, expectedStatus) {
+  if (accountStatus !== expectedStatus) {
+    throw new Problem(STATUS_CONFLICT, `user ${id} must be ${expectedStatus}; is ${accountStatus}`);
+  }
+}
+
+/** Sets the name and role, and tells the person if either changed. */
+export function updateProfile(context, id, { displayName, role }) {
+  const changes = { displayName: normalizeDisplayName(displayName), role };
+  return runWithLockedUser(context, id, async (transaction, user) => {
+    if (user.displayName === changes.displayName && user.role === role) return user;
+    if (role !== 'staff') await assertNotLastStaff(transaction, user.id);
+    const updatedUser = await updateUser(transaction, { id }, changes);
+    await enqueueMessage(transaction, buildProfileChangedMessage(context, updatedUser));
+    return updatedUser;
+  });
+}
+
+export function closeAccount(context, id) {
+  return runWithLockedUser(context, id, async (transaction, user) => {
+    assertAccountStatus(user, 'active');
+    await assertNotLastStaff(transaction, user.id);
+    await enqueueMessage(transaction, buildClosedMessage(user));
+    return updateUser(transaction, { id }, { accountStatus: 'closed' });
+  });
+}
+
+export function reopenAccount(context, id) {
+  return runWithLockedUser(context, id, async (transaction, user) => {
+    assertAccountStatus(user, 'closed');
+    await enqueueMessage(transaction, buildReopenedMessage(user));
+    return updateUser(transaction, { id }, { accountStatus: 'active' });
+  });
+}
+
+/** Gives the account a new badge code. The old code stops working at once. */
+export function replaceBadge(context, id) {
+  return runWithLockedUser(context, id, async (transaction, user) => {
+    assertAccountStatus(user, 'active');
+    await enqueueMessage(transaction, buildBadgeReplacedMessage(user));
+    return updateUser(transaction, { id }, { badgeCode: generateBadgeCode() });
+  });
+}

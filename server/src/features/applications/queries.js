@@ -1,0 +1,25 @@
+export function findApplication({ database }, id) {
+  return database('applications').where({ id }).first();
+}
+
+/** Returns the new row, or undefined if an application with this id exists. */
+export async function insertApplication({ database }, application) {
+  const [row] = await database('applications')
+    .insert(application)
+    .onConflict('id')
+    .ignore()
+    .returning('*');
+  return row;
+}
+
+/** Decides the submitted applications that match `conditions`, and returns them. */
+export function decideApplications({ database, clock }, conditions, decision) {
+  return database('applications')
+    .where({ ...conditions, status: 'submitted' })
+    .update({ ...decision, decidedAt: clock.now() })
+    .returning('*');
+}
+
+export function deleteApplications({ database }, email) {
+  return database('applications').where({ email }).delete();
+}
