@@ -334,6 +334,107 @@ paths:
         '200': { $ref: '#/components/responses/Application' }
         '201': { $ref: '#/components/responses/Application' }
         default: { $ref: '#/components/responses/Problem' }
+  /clock-actions:
+    post:
+      operationId: createClockAction
+      summary: Clock in or out
+      description: >-
+        A repeat of an applied action answers 200 at any age, with the shift in its current state. A
+        refused action records nothing and can be sent again. A closed account can only clock out. A
+        clock-out for a shift that the caller does not have is a 404. 409 codes:
+        `already_clocked_in`, `shift_overlap`, `shift_already_closed`, `shift_auto_closed`,
+        `warehouse_not_set`. 422 codes: `too_far_from_warehouse` (with `distanceMeters`),
+        `unknown_role`, `action_too_old`, `action_in_future`, `shift_ends_before_start`.
+      security: [{ session: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ClockAction' }
+      responses:
+        '200': { $ref: '#/components/responses/Shift' }
+        '201': { $ref: '#/components/responses/Shift' }
+        default: { $ref: '#/components/responses/Problem' }
+  /timesheet:
+    get:
+      operationId: getTimesheet
+      summary: Get the caller's recent shifts and the totals of all earlier ones
+      security: [{ session: [] }]
+      responses:
+        '200':
+          description: The timesheet.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Timesheet' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shifts:
+    get:
+      operationId: listShifts
+      summary: List the caller's shifts in one month
+      security: [{ session: [] }]
+      parameters:
+        - name: month
+          in: query
+          description: YYYY-MM. Defaults to the current month.
+          schema: { type: string, pattern: '^(19|2\d)\d\d-(0[1-9]|1[0-2])$' }
+      responses:
+        '200':
+          description: Every shift that began in the month, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Shift' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /shifts/{id}:
+    get:
+      operationId: getShift
+      summary: Get one of the caller's shifts
+      security: [{ session: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/Shift' }
+        default: { $ref: '#/components/responses/Problem' }
+  /correction-requests:
+    post:
+      operationId: createCorrectionRequest
+      summary: Ask staff to change a shift or add a missed one
+      description: >-
+        422 codes: `unknown_role`, `shift_ends_before_start`, `shift_too_long`, `shift_in_future`.
+      security: [{ activeAccount: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewCorrectionRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/CorrectionRequest' }
+        '201': { $ref: '#/components/responses/CorrectionRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+    get:
+      operationId: listCorrectionRequests
+      summary: List the caller's correction requests
+      security: [{ session: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of requests, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/CorrectionRequest' } }
+                  nextCursor: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
   /news:
     get:
       operationId: listNewsPosts
@@ -764,6 +865,16 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Application' }
+    Shift:
+      description: The shift.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Shift' }
+    CorrectionRequest:
+      description: The correction request.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/CorrectionRequest' }
     NotificationList:
       description: The notifications.
       content:
@@ -1078,6 +1189,108 @@ components:
         id: { type: string, format: uuid }
         email: { type: string }
         createdAt: { type: string, format: date-time }
+    ClockAction:
+      type: object
+      description: A clock-in also requires `role`, `lat` and `lng`.
+      additionalProperties: false
+      required: [id, type, shiftId, occurredAt]
+      properties:
+        id: { type: string, format: uuid }
+        type: { type: string, enum: [clock_in, clock_out] }
+        shiftId: { type: string, format: uuid, description: The client generates it at clock-in. }
+        occurredAt:
+          type: string
+          format: date-time
+          description: From 24 hours before the server's time to 5 minutes after it.
+        role: { type: string, maxLength: 100 }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+    Shift:
+      type: object
+      description: The minutes of an open shift are 0.
+      additionalProperties: false
+      required:
+        [
+          id,
+          userId,
+          role,
+          status,
+          needsReview,
+          localDate,
+          clockIn,
+          clockOut,
+          grossMinutes,
+          lunchMinutes,
+          netMinutes,
+        ]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        role: { type: string }
+        status: { type: string, enum: [open, closed, auto_closed] }
+        needsReview: { type: boolean, description: True from auto-close until staff review it. }
+        localDate: { type: string, format: date, description: The day that the shift counts for. }
+        clockIn: { type: string, format: date-time }
+        clockOut: { type: string, format: date-time, nullable: true }
+        inLat: { type: number, nullable: true }
+        inLng: { type: number, nullable: true }
+        outLat: { type: number, nullable: true }
+        outLng: { type: number, nullable: true }
+        grossMinutes: { type: integer }
+        lunchMinutes: { type: integer }
+        netMinutes: { type: integer }
+    Timesheet:
+      type: object
+      additionalProperties: false
+      required: [recentSince, recentShifts, earlierTotals]
+      properties:
+        recentSince:
+          type: string
+          format: date
+          description: The first day of the month that it was 7 days ago.
+        recentShifts:
+          type: array
+          description: Every shift since `recentSince`, newest first.
+          items: { $ref: '#/components/schemas/Shift' }
+        earlierTotals:
+          type: array
+          description: The shifts before `recentSince`, summed by role, earliest `firstDate` first.
+          items:
+            type: object
+            additionalProperties: false
+            required: [role, netMinutes, shiftCount, firstDate]
+            properties:
+              role: { type: string }
+              netMinutes: { type: integer }
+              shiftCount: { type: integer }
+              firstDate: { type: string, format: date }
+    NewCorrectionRequest:
+      type: object
+      additionalProperties: false
+      required: [id, role, clockIn, clockOut, reason]
+      properties:
+        id: { type: string, format: uuid }
+        shiftId: { type: string, format: uuid, description: Omitted for a missed shift. }
+        role: { type: string, maxLength: 100 }
+        clockIn: { type: string, format: date-time }
+        clockOut: { type: string, format: date-time }
+        reason: { type: string, pattern: '\S', maxLength: 500 }
+    CorrectionRequest:
+      type: object
+      additionalProperties: false
+      required:
+        [id, shiftId, role, clockIn, clockOut, reason, status, createdAt, decidedAt, decisionNote]
+      properties:
+        id: { type: string, format: uuid }
+        shiftId: { type: string, format: uuid, nullable: true }
+        role: { type: string }
+        clockIn: { type: string, format: date-time }
+        clockOut: { type: string, format: date-time }
+        reason: { type: string }
+        status: { type: string, enum: [pending, approved, declined] }
+        createdAt: { type: string, format: date-time }
+        decidedAt: { type: string, format: date-time, nullable: true }
+        decisionNote: { type: string, nullable: true }
     NewsPost:
       type: object
       additionalProperties: false
