@@ -1,0 +1,53 @@
+// A timesheet is one user's recent shifts in full, plus totals by role for all earlier shifts.
+import { addDaysToLocalDate, getLocalDate, getWeekday } from './calendar.js';
+
+/** Returns the YYYY-MM month of a local date. */
+export function getLocalMonth(localDate) {
+  return localDate.slice(0, 7);
+}
+
+export function addMonthsToLocalMonth(month, monthCount) {
+  const [year, monthNumber] = month.split('-').map(Number);
+  return getLocalMonth(new Date(Date.UTC(year, monthNumber - 1 + monthCount)).toISOString());
+}
+
+/** Returns the Sunday on or before `localDate`. */
+export function getWeekStart(localDate) {
+  return addDaysToLocalDate(localDate, -getWeekday(localDate));
+}
+
+export function sumNetMinutes(entries) {
+  return entries.reduce((total, entry) => total + entry.netMinutes, 0);
+}
+
+/** Adds up shifts or role totals into `[{ role, netMinutes }]`, largest first. */
+export function sumNetMinutesByRole(entries) {
+  return [...new Set(entries.map((entry) => entry.role))]
+    .map((role) => ({
+      role,
+      netMinutes: sumNetMinutes(entries.filter((entry) => entry.role === role)),
+    }))
+    .filter(({ netMinutes }) => netMinutes > 0)
+    .sort((first, second) => second.netMinutes - first.netMinutes);
+}
+
+/** Returns the open shift and the net totals at `now`. An open shift adds nothing until it ends. */
+export function summarizeTimesheet({ recentShifts, earlierTotals }, now) {
+  const today = getLocalDate(now);
+  const endedShifts = recentShifts.filter((shift) => shift.status !== 'open');
+  const sumCurrentPeriod = (getPeriod) =>
+    sumNetMinutes(endedShifts.filter((shift) => getPeriod(shift.localDate) === getPeriod(today)));
+  const roleTotals = sumNetMinutesByRole([...earlierTotals, ...endedShifts]);
+
+  return {
+    openShift: recentShifts.find((shift) => shift.status === 'open') ?? null,
+    weekMinutes: sumCurrentPeriod(getWeekStart),
+    monthMinutes: sumCurrentPeriod(getLocalMonth),
+    allTimeMinutes: sumNetMinutes(roleTotals),
+    shiftCount: earlierTotals.reduce(
+      (total, { shiftCount }) => total + shiftCount,
+      endedShifts.length,
+    ),
+    roleTotals,
+  };
+}
