@@ -1,5 +1,41 @@
 import { Router } from 'express';
+import { isOwnedBy } from '../../http/ownership.js';
+import { requireRecord } from '../../http/problems.js';
+import { consumeRateLimit } from '../../http/rateLimits.js';
+import { parseImageBody } from '../files/images.js';
+import { findFile } from '../files/queries.js';
+import { findPhoto } from './queries.js';
+import { uploadPhoto } from './service.js';
 
-export function createPhotoRouter(_context) {
-  return Router();
+const IP_ADDRESS_LIMIT = { name: 'photos_per_ip', maxCount: 1200, windowSeconds: 3600 };
+const OWNER_LIMIT = { name: 'photos_per_owner', maxCount: 60, windowSeconds: 3600 };
+
+function canViewPhoto({ owner, user }, photo) {
+  return isOwnedBy(photo, owner) || (user?.role === 'staff' && user.accountStatus === 'active');
+}
+
+export function createPhotoRouter(context) {
+  const router = Router();
+
+  async function limitUploads({ ip, owner }, _response, next) {
+    await consumeRateLimit(context, IP_ADDRESS_LIMIT, ip);
+    await consumeRateLimit(context, OWNER_LIMIT, owner.userId ?? owner.installationHash);
+    next();
+  }
+
+  router.put('/photos/:id', limitUploads, parseImageBody, async (request, response) => {
+    const upload = { id: request.params.id, bytes: request.body ?? Buffer.alloc(0) };
+    const { photo, isNew } = await uploadPhoto(context, request.owner, upload);
+    response.status(isNew ? 201 : 200).json({ id: photo.id });
+  });
+
+  router.get('/photos/:id', async (request, response) => {
+    const { id } = request.params;
+    const photo = await findPhoto(context, id);
+    const file = photo && canViewPhoto(request, photo) && (await findFile(context, photo.fileId));
+    const { contentType, content } = requireRecord(file, `photo ${id}`);
+    response.type(contentType).send(content);
+  });
+
+  return router;
 }

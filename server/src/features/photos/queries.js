@@ -1,0 +1,34 @@
+import { getOwnerColumns, matchOwner } from '../../http/ownership.js';
+
+export function findPhoto({ database }, id) {
+  return database('photos').where({ id }).first();
+}
+
+/** Returns the new row, or undefined if a photo with this id exists. */
+export async function insertPhoto({ database }, photo) {
+  const [row] = await database('photos').insert(photo).onConflict('id').ignore().returning('*');
+  return row;
+}
+
+/**
+ * Attaches those of `photoIds` that are `owner`'s and unattached, and returns their count. A photo
+ * uploaded before a sign-in takes the pickup's owner.
+ */
+export function attachPhotos({ database }, { owner, photoIds, pickupId }) {
+  return database('photos')
+    .whereIn('id', photoIds)
+    .whereNull('pickupId')
+    .where(matchOwner(owner))
+    .update({
+      ...getOwnerColumns(owner),
+      pickupId,
+      position: database.raw('array_position(?::uuid[], id)', [photoIds]),
+    });
+}
+
+/** Deletes the files of the photos that match `conditions`, which cascades to the photos. */
+export function deletePhotos({ database }, conditions) {
+  return database('files')
+    .whereIn('id', database('photos').where(conditions).select('fileId').forUpdate())
+    .delete();
+}

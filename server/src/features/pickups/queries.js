@@ -1,0 +1,36 @@
+import { matchOwner } from '../../http/ownership.js';
+import { fetchPage } from '../../http/pagination.js';
+
+/** Builds a query for pickups, each with its `photoIds` in the donor's order. */
+export function selectPickups({ database }) {
+  return database('pickups').select(
+    'pickups.*',
+    database.raw(
+      'array(select id from photos where pickup_id = pickups.id order by position) as photo_ids',
+    ),
+  );
+}
+
+export function findPickup(context, id) {
+  return selectPickups(context).where({ id }).first();
+}
+
+export function findOwnedPickup(context, owner, id) {
+  return findPickup(context, id).where(matchOwner(owner));
+}
+
+export function listOwnedPickups(context, owner, page) {
+  return fetchPage(selectPickups(context).where(matchOwner(owner)), 'createdAt', page);
+}
+
+/** Returns the new row, or undefined if a pickup with this id exists. */
+export async function insertPickup({ database }, pickup) {
+  const [row] = await database('pickups').insert(pickup).onConflict('id').ignore().returning('*');
+  return row;
+}
+
+/** Returns the updated row, or undefined if no pickup matches `conditions`. */
+export async function updatePickup({ database }, conditions, changes) {
+  const [row] = await database('pickups').where(conditions).update(changes).returning('*');
+  return row;
+}
