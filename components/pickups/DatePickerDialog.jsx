@@ -1,0 +1,67 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
+import { radii, spacing } from '../../styles/theme';
+import { IconButton, Text } from '../ui';
+
+registerTranslation('en', en);
+
+// The calendar works in the phone's timezone, in which a date-time without an offset is parsed.
+function toPhoneDate(localDate) {
+  return localDate ? new Date(`${localDate}T12:00:00`) : undefined;
+}
+
+/** Picks one day. `value`, `minDate`, `maxDate` and `onConfirm`'s argument are local dates. */
+export default function DatePickerDialog({
+  isVisible,
+  title = 'Choose a date',
+  value,
+  minDate,
+  maxDate,
+  onConfirm,
+  onCancel,
+}) {
+  if (!isVisible) return null;
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+        <View style={styles.header}>
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close calendar" onPress={onCancel} />
+        </View>
+        <View testID="calendar" style={styles.calendar}>
+          <Calendar
+            locale="en"
+            mode="single"
+            date={toPhoneDate(value)}
+            validRange={{ startDate: toPhoneDate(minDate), endDate: toPhoneDate(maxDate) }}
+            onChange={({ date }) => onConfirm(lightFormat(date, 'yyyy-MM-dd'))}
+          />
+        </View>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 350,
+    marginHorizontal: 0,
+    borderRadius: radii.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: spacing.md,
+    paddingLeft: spacing.xxl,
+    paddingRight: spacing.sm,
+  },
+  title: { flex: 1 },
+  // The month row, the weekday row and six weeks.
+  calendar: { height: 424, marginBottom: spacing.md },
+});
