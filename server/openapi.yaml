@@ -435,6 +435,120 @@ paths:
                   items: { type: array, items: { $ref: '#/components/schemas/CorrectionRequest' } }
                   nextCursor: { type: string }
         default: { $ref: '#/components/responses/Problem' }
+  /geo/suggest:
+    get:
+      operationId: suggestAddresses
+      summary: Complete a partly typed Maine address
+      parameters:
+        - name: q
+          in: query
+          required: true
+          allowEmptyValue: true
+          allowReserved: true
+          schema: { type: string, maxLength: 200 }
+      responses:
+        '200':
+          description: Up to five addresses, most likely first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/AddressSuggestion' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /geo/check:
+    post:
+      operationId: checkAddress
+      summary: Geocode an address and check that it is in Maine
+      description: '422 codes: `outside_state`, `address_not_found`.'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [address]
+              properties:
+                address: { type: string, maxLength: 200 }
+      responses:
+        '200':
+          description: The address as typed, with its position.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CheckedAddress' }
+        default: { $ref: '#/components/responses/Problem' }
+  /photos/{id}:
+    put:
+      operationId: uploadPhoto
+      summary: Upload one photo for a pickup
+      description: >-
+        The photo is stored as an upright JPEG of at most 1600 px with no metadata, and is deleted
+        after a day unless a pickup lists it. Codes: `invalid_image` (422), `image_too_large` (413).
+      security: [{ session: [] }, { installation: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody: { $ref: '#/components/requestBodies/Image' }
+      responses:
+        '200': { $ref: '#/components/responses/UploadedPhoto' }
+        '201': { $ref: '#/components/responses/UploadedPhoto' }
+        default: { $ref: '#/components/responses/Problem' }
+    get:
+      operationId: getPhoto
+      summary: Fetch a photo as its owner or as staff
+      security: [{ session: [] }, { installation: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/File' }
+        default: { $ref: '#/components/responses/Problem' }
+  /pickups:
+    post:
+      operationId: createPickup
+      summary: Request the collection of a large donation
+      description: >-
+        422 codes: `invalid_pickup_date`, `outside_state`, `address_not_found`, `invalid_phone`,
+        `invalid_email`, `unknown_photo`.
+      security: [{ session: [] }, { installation: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PickupRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/Pickup' }
+        '201': { $ref: '#/components/responses/Pickup' }
+        default: { $ref: '#/components/responses/Problem' }
+    get:
+      operationId: listPickups
+      summary: List the user's pickups and this installation's guest pickups
+      security: [{ session: [] }, { installation: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of pickups, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Pickup' } }
+                  nextCursor: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
+  /pickups/{id}:
+    get:
+      operationId: getPickup
+      summary: Get one of the caller's pickups
+      security: [{ session: [] }, { installation: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/Pickup' }
+        default: { $ref: '#/components/responses/Problem' }
   /news:
     get:
       operationId: listNewsPosts
@@ -875,6 +989,21 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/CorrectionRequest' }
+    UploadedPhoto:
+      description: The photo is stored.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [id]
+            properties:
+              id: { type: string, format: uuid }
+    Pickup:
+      description: The pickup.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Pickup' }
     NotificationList:
       description: The notifications.
       content:
@@ -1291,6 +1420,101 @@ components:
         createdAt: { type: string, format: date-time }
         decidedAt: { type: string, format: date-time, nullable: true }
         decisionNote: { type: string, nullable: true }
+    AddressPrecision:
+      type: string
+      enum: [address, street, locality]
+      description: What matched. The house number, only the street, or only the town or ZIP code.
+    AddressSuggestion:
+      type: object
+      additionalProperties: false
+      required: [address, streetLine, localityLine, precision]
+      properties:
+        address: { type: string, description: Both lines joined by a comma. }
+        streetLine: { type: string }
+        localityLine: { type: string }
+        precision: { $ref: '#/components/schemas/AddressPrecision' }
+    CheckedAddress:
+      type: object
+      additionalProperties: false
+      required: [address, lat, lng, precision]
+      properties:
+        address: { type: string }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        precision: { $ref: '#/components/schemas/AddressPrecision' }
+    PickupRequest:
+      type: object
+      additionalProperties: false
+      required: [id, photos, description, address, preferredDate, contactPhone]
+      properties:
+        id: { type: string, format: uuid }
+        photos:
+          type: array
+          description: The ids of uploaded photos.
+          minItems: 1
+          maxItems: 6
+          uniqueItems: true
+          items: { type: string, format: uuid }
+        description: { type: string, pattern: '\S', maxLength: 1000 }
+        address: { type: string, maxLength: 200 }
+        preferredDate:
+          type: string
+          format: date
+          description: From 2 to 365 days after today in Maine.
+        contactPhone: { type: string, maxLength: 40 }
+        donorName: { type: string, maxLength: 120 }
+        email: { type: string, maxLength: 254, description: For updates and the receipt. }
+        wantsCertificate: { type: boolean, description: Asks for a data destruction certificate. }
+    Pickup:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          number,
+          userId,
+          status,
+          photos,
+          description,
+          address,
+          lat,
+          lng,
+          preferredDate,
+          contactPhone,
+          donorName,
+          email,
+          wantsCertificate,
+          createdAt,
+          scheduledDate,
+          scheduleNote,
+          completedDate,
+          receiptId,
+          declineReason,
+        ]
+      properties:
+        id: { type: string, format: uuid }
+        number: { type: string }
+        userId: { type: string, format: uuid, nullable: true }
+        status: { type: string, enum: [submitted, scheduled, completed, declined] }
+        photos:
+          type: array
+          description: Photo ids, for `GET /photos/{id}`.
+          items: { type: string, format: uuid }
+        description: { type: string }
+        address: { type: string }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        preferredDate: { type: string, format: date }
+        contactPhone: { type: string }
+        donorName: { type: string, nullable: true }
+        email: { type: string, nullable: true }
+        wantsCertificate: { type: boolean }
+        createdAt: { type: string, format: date-time }
+        scheduledDate: { type: string, format: date, nullable: true }
+        scheduleNote: { type: string }
+        completedDate: { type: string, format: date, nullable: true }
+        receiptId: { type: string, format: uuid, nullable: true }
+        declineReason: { type: string, nullable: true }
     NewsPost:
       type: object
       additionalProperties: false
