@@ -1,3 +1,5 @@
-export function createFakeMap(_deviceState) {
-  return {};
+import FakeMapView from './map/FakeMapView';
+
+export function createFakeMap(deviceState) {
+  return { isAvailable: deviceState.getState().hasMapsKey ?? true, MapView: FakeMapView };
 }

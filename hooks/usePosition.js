@@ -13,19 +13,25 @@ function storePosition(position) {
   usePositionStore.setState({ position });
 }
 
+/** Returns the latest position that any screen has received, or null. */
+export function useLatestPosition() {
+  const { status } = usePermission('geolocation');
+  const position = usePositionStore((state) => state.position);
+  return allowsPosition(status) ? position : null;
+}
+
 /** Follows the device's position while the screen is focused. Returns null when there is none. */
 export function usePosition() {
   const { geolocation } = useDevice();
   const { status } = usePermission('geolocation');
   const isFocused = useIsFocused();
-  const position = usePositionStore((state) => state.position);
 
   useEffect(() => {
     if (!isFocused || !allowsPosition(status)) return undefined;
     return geolocation.watchPosition(storePosition);
   }, [geolocation, isFocused, status]);
 
-  return allowsPosition(status) ? position : null;
+  return useLatestPosition();
 }
 
 /**

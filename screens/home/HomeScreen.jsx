@@ -1,5 +1,28 @@
-import { Screen } from '../../components/common';
+import { useQueryClient } from '@tanstack/react-query';
+import { OfflineBanner, Screen, ScreenScrollView } from '../../components/common';
+import FeatureGrid from '../../components/home/FeatureGrid';
+import HomeHeader from '../../components/home/HomeHeader';
+import NearestSiteSection from '../../components/home/NearestSiteSection';
+import { useLocations } from '../../hooks/locations/useLocations';
+import { useAcceptedCategories } from '../../hooks/useAcceptedCategories';
+import { sizes } from '../../styles/theme';
 
 export default function HomeScreen() {
-  return <Screen title="Home" />;
+  const queryClient = useQueryClient();
+  const locationsQuery = useLocations();
+  // Cached now, so that the receipt form works at a site with no signal.
+  useAcceptedCategories();
+
+  return (
+    <Screen headerContent={<HomeHeader />}>
+      <ScreenScrollView
+        maxWidth={sizes.wideContentWidth}
+        onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      >
+        {locationsQuery.isRefetchError && <OfflineBanner query={locationsQuery} />}
+        <NearestSiteSection locationsQuery={locationsQuery} />
+        <FeatureGrid siteCount={locationsQuery.data?.length} />
+      </ScreenScrollView>
+    </Screen>
+  );
 }

@@ -1,5 +1,103 @@
-import { Screen } from '../../components/common';
+import { formatCount, formatInstant } from '@respruce/rules';
+import { Fragment } from 'react';
+import { Screen, ScreenScrollView } from '../../components/common';
+import { ListRow, RowGroup, SectionTitle } from '../../components/ui';
+import { useReceiptTotals } from '../../hooks/receipts/useReceipts';
+import { useNow } from '../../hooks/useNow';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useSessionUser } from '../../hooks/useSession';
 
-export default function MoreScreen() {
-  return <Screen title="More" />;
+function buildSections({ user, receiptCount }) {
+  const receiptsSubtitle = receiptCount
+    ? `${formatCount(receiptCount, 'receipt')} this tax year`
+    : 'By tax year, with PDFs';
+  return {
+    'My activity': [
+      {
+        routeName: 'MyReceipts',
+        title: 'My receipts',
+        subtitle: receiptsSubtitle,
+        icon: 'receipt-text-outline',
+      },
+      {
+        routeName: 'MyPickups',
+        title: 'My pickups',
+        subtitle: 'Follow your requests',
+        icon: 'truck-outline',
+        tint: 'copper',
+      },
+      user && {
+        routeName: 'EquipmentRequests',
+        title: 'Equipment requests',
+        subtitle: 'For a school or nonprofit',
+        icon: 'laptop',
+        tint: 'blue',
+      },
+    ].filter(Boolean),
+    'Stay connected': [
+      {
+        routeName: 'Events',
+        title: 'Events',
+        subtitle: 'Collection days near you',
+        icon: 'calendar-heart',
+        tint: 'violet',
+      },
+      {
+        routeName: 'Newsletters',
+        title: 'Newsletters',
+        subtitle: 'Save issues to read offline',
+        icon: 'book-open-page-variant-outline',
+        tint: 'blue',
+      },
+      {
+        routeName: 'About',
+        title: 'About us',
+        subtitle: 'Our story and impact',
+        icon: 'pine-tree',
+      },
+    ],
+    'Privacy and settings': [
+      {
+        routeName: 'DataSecurity',
+        title: 'Data security',
+        subtitle: 'How we wipe your devices',
+        icon: 'shield-lock-outline',
+        tint: 'copper',
+      },
+      {
+        routeName: 'Settings',
+        title: 'Settings',
+        subtitle: 'Notifications, appearance, app icon',
+        icon: 'cog-outline',
+        tint: 'neutral',
+      },
+    ],
+  };
+}
+
+export default function MoreScreen({ navigation }) {
+  const user = useSessionUser();
+  const totalsQuery = useReceiptTotals();
+  useRefetchOnFocus(totalsQuery);
+  const currentYear = Number(formatInstant(useNow(), 'yyyy'));
+  const receiptCount = totalsQuery.data?.find(
+    ({ taxYear }) => taxYear === currentYear,
+  )?.receiptCount;
+
+  return (
+    <Screen title="More">
+      <ScreenScrollView>
+        {Object.entries(buildSections({ user, receiptCount })).map(([title, rows]) => (
+          <Fragment key={title}>
+            <SectionTitle>{title}</SectionTitle>
+            <RowGroup>
+              {rows.map(({ routeName, ...row }) => (
+                <ListRow key={routeName} {...row} onPress={() => navigation.navigate(routeName)} />
+              ))}
+            </RowGroup>
+          </Fragment>
+        ))}
+      </ScreenScrollView>
+    </Screen>
+  );
 }

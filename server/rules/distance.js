@@ -15,6 +15,13 @@ export function getDistanceMeters(from, to) {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+/** Returns a copy of `points`, closest to `origin` first. */
+export function sortByDistance(points, origin) {
+  return [...points].sort(
+    (first, second) => getDistanceMeters(origin, first) - getDistanceMeters(origin, second),
+  );
+}
+
 /** Returns text such as "< 0.1 mi", "1.2 mi" or "148 mi". */
 export function formatDistance(distanceMeters) {
   const miles = distanceMeters / METERS_PER_MILE;

@@ -1,5 +1,5 @@
 import { addDaysToLocalDate, getInstant, getLocalDate, getWeekday, MINUTE_MS } from './calendar.js';
-import { getDistanceMeters } from './distance.js';
+import { sortByDistance } from './distance.js';
 
 export const CLOSES_SOON_MINUTES = 30;
 
@@ -67,9 +67,7 @@ export function getDonationStatus({ donationHours, timezone, closedDates }, now)
 
 /** Returns the closest location that is open for donations, or the closest one if none is open. */
 export function findNearestLocation(locations, position, now) {
-  const sortedLocations = [...locations].sort(
-    (first, second) => getDistanceMeters(position, first) - getDistanceMeters(position, second),
-  );
+  const sortedLocations = sortByDistance(locations, position);
   return (
     sortedLocations.find((location) => getDonationStatus(location, now).isOpen) ??
     sortedLocations[0]
