@@ -4,10 +4,10 @@ import { getErrorMessage } from '../utils/errorMessages';
 import { useDevice } from './useDevice';
 
 /** Returns a mutation that gets a download link from `createLink` and opens the share sheet. */
-export function useSharePdf(createLink) {
+export function useSharePdf(createLink, messagesByCode) {
   const { sharing } = useDevice();
   return useMutation({
     mutationFn: async (variables) => sharing.sharePdf(await createLink(variables)),
-    onError: (error) => showToast(getErrorMessage(error)),
+    onError: (error) => showToast(getErrorMessage(error, messagesByCode)),
   });
 }

@@ -1,6 +1,7 @@
 export * from './accounts.js';
 export * from './assistant.js';
 export * from './calendar.js';
+export * from './content.js';
 export * from './distance.js';
 export * from './documents.js';
 export * from './email.js';
@@ -9,5 +10,7 @@ export * from './hours.js';
 export * from './pickups.js';
 export * from './receipts.js';
 export * from './region.js';
+export * from './shiftEntry.js';
 export * from './shifts.js';
 export * from './text.js';
+export * from './timesheet.js';
