@@ -911,6 +911,18 @@ paths:
       responses:
         '201': { $ref: '#/components/responses/DownloadLink' }
         default: { $ref: '#/components/responses/Problem' }
+  /summary:
+    get:
+      operationId: getVolunteerSummary
+      summary: Get everything that the watch, the widgets and the live activity show
+      security: [{ session: [] }]
+      responses:
+        '200':
+          description: The caller's summary.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VolunteerSummary' }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   securitySchemes:
     installation:
@@ -1727,3 +1739,66 @@ components:
         number: { type: string }
         issueDate: { type: string, format: date }
         driveCount: { type: integer }
+    VolunteerSummary:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          displayName,
+          accountRole,
+          accountStatus,
+          badgeQrRows,
+          openShift,
+          week,
+          month,
+          allTimeNetMinutes,
+          shiftRoles,
+          clockInArea,
+          autoCloseMinutes,
+        ]
+      properties:
+        displayName: { type: string }
+        accountRole: { type: string, enum: [volunteer, member, staff] }
+        accountStatus: { type: string, enum: [active, closed] }
+        badgeQrRows:
+          type: array
+          nullable: true
+          description: >-
+            The badge's QR code from top to bottom, with 1 for a dark module and no quiet zone. Null
+            for a closed account.
+          items: { type: string, pattern: '^[01]+$' }
+        openShift:
+          title: SummaryShift
+          type: object
+          nullable: true
+          additionalProperties: false
+          required: [id, role, clockIn]
+          properties:
+            id: { type: string, format: uuid }
+            role: { type: string }
+            clockIn: { type: string, format: date-time }
+        week: { $ref: '#/components/schemas/SummaryPeriod' }
+        month: { $ref: '#/components/schemas/SummaryPeriod' }
+        allTimeNetMinutes: { type: integer }
+        shiftRoles: { type: array, items: { type: string } }
+        clockInArea:
+          title: ClockInArea
+          type: object
+          nullable: true
+          description: Null until staff set the warehouse's position.
+          additionalProperties: false
+          required: [lat, lng, radiusMeters]
+          properties:
+            lat: { $ref: '#/components/schemas/Latitude' }
+            lng: { $ref: '#/components/schemas/Longitude' }
+            radiusMeters: { type: number }
+        autoCloseMinutes:
+          { type: integer, description: The age at which an open shift auto-closes. }
+    SummaryPeriod:
+      type: object
+      description: The current week or month. From `endsAt`, a client shows 0 until it fetches again.
+      additionalProperties: false
+      required: [netMinutes, endsAt]
+      properties:
+        netMinutes: { type: integer }
+        endsAt: { type: string, format: date-time }
