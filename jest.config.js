@@ -1,3 +1,6 @@
+// The phone's timezone differs from the organization's, so a date computed in the wrong one fails.
+process.env.TZ = 'America/Los_Angeles';
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

@@ -12,5 +12,6 @@ export * from './receipts.js';
 export * from './region.js';
 export * from './shiftEntry.js';
 export * from './shifts.js';
+export * from './summary.js';
 export * from './text.js';
 export * from './timesheet.js';

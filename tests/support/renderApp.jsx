@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 import App from '../../app/App';
 import { initializeApp } from '../../app/initializeApp';
 import { registerBackgroundHandlers } from '../../app/registerBackgroundHandlers';
@@ -14,6 +14,9 @@ import { hideToast } from '../../stores/toastStore';
 
 // Under the React Native presets, axios resolves to a build that cannot open a socket.
 const httpAdapter = require('axios/dist/node/axios.cjs').getAdapter('http');
+
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+export const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 
 async function launchApp(device, path) {
   // Responses from the real server arrive at any time, not only inside act().
@@ -36,10 +39,12 @@ async function launchApp(device, path) {
  * @param {string} [options.path] A deep link to open, without the scheme.
  * @param {{ token: string, user: object }} [options.session] Starts signed in.
  * @param {object} [options.deviceState] See dev/createFakeDevice.js.
+ * @param {object} [options.window] The window's size; a phone by default.
  * @param {object} [options.adapters] Replaces whole fakes.
  */
 export async function renderApp(server, options = {}) {
   const { path, session, deviceState, adapters, onboardingDone = true } = options;
+  Dimensions.set({ window: options.window ?? PHONE_WINDOW });
   const device = {
     ...createFakeDevice({
       apiUrl: server.url,
