@@ -1,1 +1,8 @@
-export const adminJobs = [];
+export const adminJobs = [
+  {
+    name: 'delete_expired_admin_sessions',
+    schedule: '20 * * * *',
+    // express-session sets the expiry from the system time, not from context.clock.
+    run: ({ database }) => database('adminSessions').where('expire', '<', new Date()).delete(),
+  },
+];

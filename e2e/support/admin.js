@@ -1,0 +1,26 @@
+const { AxeBuilder } = require('@axe-core/playwright');
+const { expect } = require('@playwright/test');
+const accounts = require('../../dev/accounts.json');
+const { API_URL } = require('./environment');
+
+const ADMIN_VIEWPORT = { width: 1180, height: 820 };
+
+/** Opens an admin `path`, such as /admin/pickups, as the sample staff account. */
+async function openAdmin(page, path) {
+  await page.goto(`${API_URL}${path}`);
+  if (!page.url().includes('/admin/sign-in')) return;
+  await page.getByLabel('E-mail address').fill(accounts.staff.email);
+  await page.getByLabel('Password').fill(accounts.staff.password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.waitForURL((url) => !url.pathname.includes('/sign-in'));
+}
+
+async function expectNoAxeViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const descriptions = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html}`),
+  );
+  expect.soft(descriptions, `axe violations on ${page.url()}`).toEqual([]);
+}
+
+module.exports = { ADMIN_VIEWPORT, expectNoAxeViolations, openAdmin };

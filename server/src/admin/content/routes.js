@@ -1,0 +1,5 @@
+import { createSectionRouter } from '../sectionRouter.js';
+
+export function createContentAdminRouter(_context) {
+  return createSectionRouter();
+}

@@ -1,0 +1,19 @@
+import { Problem } from '../../http/problems.js';
+
+/** Creates the Problem for an upload that cannot be read. `title` tells staff the cause. */
+export function createFileProblem(title) {
+  return new Problem({ status: 422, code: 'unreadable_file', title });
+}
+
+/** Decodes UTF-8 and drops a byte-order mark. `formatName` is the format to ask for on failure. */
+export function decodeText(buffer, formatName) {
+  const problem = createFileProblem(
+    `This file is not UTF-8 text. Save it as "${formatName}" and choose it again.`,
+  );
+  if (buffer.includes(0)) throw problem;
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(buffer);
+  } catch {
+    throw problem;
+  }
+}

@@ -1,0 +1,5 @@
+import { createSectionRouter } from '../sectionRouter.js';
+
+export function createEquipmentAdminRouter(_context) {
+  return createSectionRouter();
+}

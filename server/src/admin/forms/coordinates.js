@@ -1,0 +1,22 @@
+import { SERVICE_STATE } from '@respruce/rules';
+
+const DECIMAL_PAIR_PATTERN = /^\(?([+-]?\d+\.\d+)°?\s*(N)?[\s,;]+([+-]?\d+\.\d+)°?\s*(W)?\)?$/i;
+
+/** Reads "43.677, -70.3712" (Google Maps) or "43.677° N, 70.3712° W" (Apple Maps), else null. */
+export function parseCoordinates(text) {
+  const match = DECIMAL_PAIR_PATTERN.exec(text.replace(/[−–]/g, '-'));
+  if (!match) return null;
+  const [, lat, , lng, westSuffix] = match;
+  return { lat: Number(lat), lng: westSuffix ? -Math.abs(lng) : Number(lng) };
+}
+
+export function formatCoordinates({ lat, lng }) {
+  const formatDegrees = (degrees) =>
+    degrees.toLocaleString('en-US', { minimumFractionDigits: 4, maximumFractionDigits: 7 });
+  return lat == null ? '' : `${formatDegrees(lat)}, ${formatDegrees(lng)}`;
+}
+
+export function isInServiceArea({ lat, lng }) {
+  const { south, north, west, east } = SERVICE_STATE.bounds;
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}

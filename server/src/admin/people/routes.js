@@ -1,0 +1,5 @@
+import { createSectionRouter } from '../sectionRouter.js';
+
+export function createPeopleAdminRouter(_context) {
+  return createSectionRouter();
+}
