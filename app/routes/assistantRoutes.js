@@ -1,1 +1,3 @@
-export const assistantRoutes = [];
+import AskScreen from '../../screens/assistant/AskScreen';
+
+export const assistantRoutes = [{ name: 'Ask', component: AskScreen, path: 'ask' }];

@@ -1,0 +1,35 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { sizes, spacing } from '../../styles/theme';
+import { Chip } from '../ui';
+import { SUGGESTED_QUESTIONS } from './suggestedQuestions';
+
+/** The suggested questions that are not yet among `messages`. */
+export default function SuggestionChips({ messages, disabled, onAsk }) {
+  const suggestions = SUGGESTED_QUESTIONS.filter(
+    ({ text }) => !messages.some((message) => message.text === text),
+  );
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.chips}
+    >
+      {suggestions.map(({ text }) => (
+        <Chip key={text} label={text} disabled={disabled} onPress={() => onAsk(text)} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: 0,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.formWidth,
+  },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});
