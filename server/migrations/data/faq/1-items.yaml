@@ -1,0 +1,144 @@
+- topic: accepted_item
+  question: Do you take this item?
+  answer: '{items}'
+  keywords: >-
+    accept, you take, can I bring, can I donate, can I recycle, you recycle, can I drop off,
+    can I give, ok to bring, okay to bring, ok to donate, you want, do you collect, any use for,
+    {item} ok, {item} okay, {item} allowed, interested in {item}, can I leave, can I include,
+    can I hand in, can I turn in, count as ewaste, count as electronics
+  phrasings: |
+    {item}
+    What about {item}?
+    How about {item} too?
+    Do you take {item}?
+    Do you guys accept old {item} and {item}?
+    Will you take a used {item}?
+    Would you be able to take my {item}?
+    Can I donate a {item}?
+    Can we donate {item} as well?
+    Can I drop off {item}?
+    Can I bring in a {item}?
+    Are {item} accepted?
+    Is a {item} okay?
+    Can {item} be recycled with you?
+    Is a {item} something you can use?
+    I have a {item} to get rid of.
+    I want to donate my old {item}.
+    I would like to give away a spare {item}.
+    How do I dispose of a {item}?
+    What should I do with an old {item}?
+    Got a box of random {item}, want them?
+    Found a drawer full of {item}, any good to you?
+    Can I throw in a bag of {item}?
+
+- topic: accepted_item
+  question: What can I donate?
+  answer: >-
+    We take nearly all electronics, working or not, and drop-off is free. Our list includes
+    {categories}.
+  keywords: >-
+    accepted items, what items, which items, what electronics, what devices, what can I donate,
+    what can I bring, what can I drop off, what can I recycle, what do you take, what do you accept,
+    kind of electronics, type of electronics, kind of stuff, kind of things, what is accepted
+  phrasings: |
+    What kinds of things do you accept?
+    Which electronics do you take?
+    Is there a list of what you take?
+    What sort of equipment are you looking for?
+    What donations do you need most?
+
+- topic: accepted_item
+  question: Is there anything you don't take?
+  answer: >-
+    We take nearly all electronics, but no large appliances and nothing with refrigerant. If you
+    can't find something under Accepted items, check with us before you bring it. {contact}
+  keywords: >-
+    not accept, not take, not allowed, prohibited, restrictions, refuse, turn away, not bring
+  phrasings: |
+    What can't I donate?
+    What won't you accept?
+    Are any items off limits?
+
+- topic: accepted_item
+  question: Does it have to work?
+  answer: >-
+    Broken or old electronics on our list are welcome. What can't be refurbished is recycled.
+  keywords: >-
+    have to work, need to work, nonworking, non working, working condition, working order, too old,
+    still take, still accept, still want, still donate, obsolete, outdated, water damage
+  phrasings: |
+    Do you take broken electronics?
+    Is a dead {item} okay?
+    My {item} has a cracked screen, can I donate it anyway?
+    It doesn't turn on. Do you want it?
+    What condition do things need to be in?
+    Is a smashed or damaged {item} fine?
+    It is missing parts, does that matter?
+    Is a vintage {item} from 20 years ago any use?
+
+- topic: accepted_item
+  question: How should I prepare my donation?
+  answer: >-
+    Back up anything you want to keep, sign out of your Apple or Google account, and take out SIM
+    cards. Bring chargers and cables if you have them, and tape the contacts of loose batteries.
+  keywords: prepare, prep, original box, packaging, box up, pack
+  phrasings: |
+    What should I do before I drop off my {item}?
+    Do I need to include the {item} with it?
+    How do I get things ready to donate?
+
+- topic: accepted_item
+  kind: unlisted_item
+  question: Large appliances
+  answer: >-
+    Large appliances and anything with refrigerant are not on our list. Your town transfer station
+    can tell you where they go. {contact}
+  keywords: >-
+    refrigerator, fridge, freezer, washer, washing machine, dryer, dishwasher, stove, oven,
+    air conditioner, ac unit, dehumidifier, water heater, furnace, heat pump, water cooler,
+    large appliance, white goods
+
+- topic: accepted_item
+  kind: unlisted_item
+  question: Household hazardous waste
+  answer: >-
+    Paint, chemicals, bulbs, smoke alarms, and car or single-use batteries are not on our list. Your
+    town office can tell you where waste like this goes. {contact}
+  keywords: >-
+    paint, chemical, motor oil, propane, propane tank, gasoline, pesticide, light bulb, bulb,
+    lightbulb, fluorescent, fluorescent tube, cfl, smoke detector, smoke alarm, fire alarm,
+    carbon monoxide detector, thermometer, mercury, fire extinguisher, car battery, lead acid battery,
+    alkaline, alkaline battery, aa battery, aaa battery, single use battery, disposable battery,
+    hazardous waste
+
+- topic: accepted_item
+  kind: unlisted_item
+  question: Furniture and other household goods
+  answer: >-
+    Furniture, clothing and other household goods are not on our list, since we only handle
+    electronics. {contact}
+  keywords: >-
+    furniture, couch, sofa, mattress, bed, desk, chair, table, dresser, cabinet, tv stand,
+    laptop bag, phone case, printer paper, clothes, clothing, shoes, textbook, bicycle, bike, tire,
+    lawn mower, lawnmower, cardboard, styrofoam, dishes, carpet, rug
+
+- topic: accepted_item
+  kind: safety
+  question: A battery is smoking, hot, swollen or leaking
+  answer: |-
+    If it is smoking, hissing or on fire, get everyone away from it and call 911. Don't touch it or breathe the fumes.
+    If it is swollen, hot or leaking, stop using and charging it, and keep it away from anything that can burn. Don't puncture it, throw it in the trash or bring it to a drop-off site. Ask us or your fire department what to do next. {contact}
+  keywords: >-
+    smoke, on fire, caught fire, catch fire, flames, burning, burnt, spark, hiss, swollen, swell,
+    bulge, puffy, puffed, bloated, expanded, exploded, melting, overheating, hot, leaking,
+    punctured, corroded
+
+- topic: accepted_item
+  kind: emergency
+  question: Someone swallowed a battery
+  answer: |-
+    A swallowed battery is an emergency, even with no symptoms. Call 911 or go to an emergency room now. Don't make the person vomit.
+    The National Battery Ingestion Hotline, 800-498-8666, and Poison Control, 800-222-1222, answer at any hour. For a pet, call an emergency vet.
+  keywords: >-
+    swallow, ingest, ate {item}, eaten {item}, ate button, ate coin, choking, {item} in mouth,
+    {item} up nose, {item} in nose, {item} in ear

@@ -1,0 +1,183 @@
+- topic: data_security
+  question: Is my data wiped?
+  answer: >-
+    Every drive we receive is securely wiped before the device is reused. A drive that can't be
+    wiped is physically destroyed.
+  keywords: >-
+    data, wipe, erase, privacy, private, personal information, personal info, personal files,
+    personal stuff, sensitive, confidential, identity, secure, sanitize, overwrite, scrub, recover,
+    data leak, get leaked, be leaked, snoop, steal, stolen, hacker, saved passwords, passwords on,
+    files on, photos on, pictures on, info on, information on, stuff on {item}, documents on,
+    see files, see photos, see pictures, happens to files, happens to photos, happens to hard drive,
+    do with hard drive, wrong hands, bank info, banking, tax returns on, records on
+  phrasings: |
+    What happens to the information on my {item}?
+    Will anyone be able to see my old photos, messages or e-mails?
+    Could somebody get into my files?
+    Can the next owner access my accounts and logins?
+    Is it safe to donate a {item} with my stuff still on it?
+    I'm worried about what is left on my {item}.
+    How do you protect my information?
+    How do I know everything is really gone?
+    Do volunteers look through or read what is stored on it?
+    Is my info safe with you?
+
+- topic: data_security
+  question: Should I erase my device first?
+  answer: >-
+    You don't have to: we wipe or destroy every drive, even in a device that won't turn on. Do back
+    up what you want to keep, sign out of your Apple or Google account, and take out SIM cards.
+  keywords: >-
+    factory reset, reset {item}, delete, need to wipe, should I wipe, have to wipe, need to erase,
+    should I erase, not wipe, not erase, format, reformat, icloud, activation lock, sim, passcode,
+    {item} is locked, locked {item}, remove hard drive, take out hard drive, take hard drive out,
+    pull hard drive, keep hard drive, remove drive, pull drive, still logged in, still signed in
+  phrasings: |
+    Do I need to clear my {item} before donating it?
+    Should I wipe it myself or do you do it?
+    It won't boot, so I can't remove my files.
+    Do I have to sign out of my accounts first?
+    I forgot the password of the {item} that I am donating.
+
+- topic: data_security
+  question: Can I get a certificate of data destruction?
+  answer: >-
+    Yes. Ask for one when you request a pickup. It lists each drive's serial number and whether it
+    was cleared, purged or destroyed, as NIST SP 800-88 names the methods. We e-mail it once every
+    drive is done.
+  keywords: >-
+    certificate, destruction, certified, nist, dod, hipaa, ferpa, compliance, compliant,
+    chain of custody, serial number
+  phrasings: |
+    Can you give us proof that the drives were wiped?
+    Our auditor needs documentation that the data was destroyed.
+    What wiping standard or method do you follow?
+    We have patient, medical or client records.
+
+- topic: data_security
+  question: Do you physically destroy drives?
+  answer: >-
+    We physically destroy any drive that can't be securely wiped. If yours must be destroyed either
+    way, talk to us first. {contact}
+  keywords: destroy, shred, crush, degauss, drill
+  phrasings: |
+    Can you shred my {item} instead of reusing it?
+
+- topic: tax_receipt
+  question: How do I get a tax receipt?
+  answer: >-
+    While you're at a drop-off site, open it in the app and tap Get receipt. List your items and we
+    e-mail you an itemized receipt, with no account needed. For a pickup, our staff issue the receipt
+    once it is collected.
+  keywords: >-
+    receipt, proof of donation, acknowledgment, acknowledgement, itemized, donation letter,
+    for taxes, tax form, tax letter, tax slip, tax purposes, tax paperwork, record of donation, cpa,
+    proof I donated
+  phrasings: |
+    Can you e-mail me a receipt for my {item}?
+    Do I get any paperwork when I drop off?
+    I need something in writing for my accountant.
+    Will I get a confirmation or a record showing what I donated?
+    Can I have documentation of what I gave?
+
+- topic: tax_receipt
+  question: Is my donation tax-deductible?
+  answer: >-
+    Donations are tax-deductible as far as the law allows. Keep your itemized receipt, and file IRS
+    Form 8283 if your noncash gifts for the year come to more than $500. Our EIN is {ein}.
+  keywords: >-
+    deduct, deductible, write off, writeoff, written off, irs, 8283, ein, tax id, tax break, tax credit,
+    tax benefit, on taxes, tax exempt, charitable
+  phrasings: |
+    Can I claim this on my tax return?
+    Can my business write off donated {item}?
+
+- topic: tax_receipt
+  question: What is my donation worth?
+  answer: >-
+    We can't put a value on a donation: the donor sets it. Your receipt lists each item with its
+    quantity and condition. IRS Publication 561 explains fair market value.
+  keywords: value, valuation, appraisal, appraise, fair market, dollar amount, donation worth
+  phrasings: |
+    How much can I claim for a donated {item}?
+    Does the receipt show an amount?
+
+- topic: tax_receipt
+  question: I didn't get my receipt
+  answer: >-
+    Open My receipts to download it again, or tap Retry there if the e-mail failed. Get receipt works
+    only within 300 meters of a site, so if you left without one, our staff can help. {contact}
+  keywords: >-
+    lost receipt, resend, not get receipt, never got, never received, never arrived, never came,
+    spam, forgot receipt, forgot to get, copy of receipt, receipt button, grayed out, greyed out,
+    receipt later, receipt after, already left
+  phrasings: |
+    My receipt e-mail hasn't arrived.
+    I dropped off last week. Can I still get a receipt?
+    Why is Get receipt disabled?
+    Where do I find my past receipts?
+
+- topic: tax_receipt
+  question: Can I get one statement for the whole year?
+  answer: >-
+    Yes. Open My receipts and get the giving statement for that tax year. It is one PDF of all the
+    year's receipts.
+  keywords: giving statement, annual statement, year end, yearly, donation history, all receipts
+  phrasings: |
+    I need a summary of everything I donated last year.
+
+- topic: pickup
+  question: Can you pick up my donation?
+  answer: >-
+    We collect large donations from addresses in Maine. Send a request with 1 to 6 photos, the
+    address, a phone number and a preferred date at least 2 days ahead. Our staff review it and
+    confirm the date.
+  keywords: >-
+    pick up, pick {item} up, pick stuff up, come get, come and get, come collect, come and collect,
+    come take, come and take, come grab, come out, you come, someone come, come to house,
+    come to home, come to office, collect from, haul, truck, van, send someone, curbside, pallet,
+    bulk, large donation, too heavy, too big, too much to, too many to, no car, not drive, not carry,
+    not lift, not transport, not fit, not have car, homebound, housebound, house call, take away,
+    {item} collected, from house, from home, from office, schedule collection, request collection,
+    arrange collection, book collection, truckload
+  phrasings: |
+    Do you do pickups in {place}?
+    How do I schedule a pickup?
+    Our office has 40 {item} to get rid of. Can you collect them?
+    My company is replacing dozens of {item}.
+    We are clearing out a whole garage or basement full of electronics.
+    Can somebody fetch it at my apartment?
+    I have no way to get it to you.
+    Do you offer a removal service for businesses?
+    Can I have a big load collected?
+    Why do you need photos for a pickup?
+
+- topic: pickup
+  question: How soon can you pick up?
+  answer: >-
+    Choose a preferred date at least 2 days ahead. Our staff then confirm the date, and My pickups
+    shows whether your request is submitted, scheduled, completed or declined.
+  keywords: >-
+    pick up status, status of pick up, how much notice, in advance, far ahead, lead time, how soon,
+    pick up {day}, when is pick up, track pick up, pick up confirmed
+  phrasings: |
+    Has my pickup request been scheduled yet?
+    When will the driver arrive?
+    I asked for a pickup and haven't heard back.
+
+- topic: pickup
+  question: Can I change or cancel a pickup?
+  answer: Our staff can help with that. Give them the request number from My pickups. {contact}
+  keywords: reschedule, cancel pick up, change pick up, move pick up
+  phrasings: |
+    I need a different date for my pickup.
+
+- topic: pickup
+  question: Is there a minimum for a pickup?
+  answer: >-
+    Pickups are meant for donations too large to bring to a site. Send a request with a few photos,
+    and our staff will tell you whether we can collect it.
+  keywords: minimum for pick up, minimum number, minimum amount, how many items, enough for pick up, qualify for pick up
+  phrasings: |
+    Will you pick up just one {item}?
+    How big does a donation have to be for a pickup?

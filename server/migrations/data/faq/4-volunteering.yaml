@@ -1,0 +1,209 @@
+- topic: volunteering
+  question: How do I volunteer?
+  answer: >-
+    We'd love your help. Open the Volunteer tab and tap Apply. Once our staff approve your
+    application, you can sign in, get your badge and clock in at the warehouse.
+  keywords: >-
+    volunteer, help out, get involved, lend hand, pitch in, give back, join, donate time, give time,
+    spare time, free time, internship, intern, like to help, want to help, love to help, can I help,
+    can we help, you need help, extra hands, helpers
+  phrasings: |
+    Where do I sign up to help?
+    How do I apply to become a volunteer?
+    Are you looking for people?
+    I'm retired and good with {item}. Could you use me?
+    I want to be part of the team.
+    When will I hear about my application?
+    How do I become a member?
+
+- topic: volunteering
+  question: What do volunteers do?
+  answer: >-
+    Our volunteer roles are {roles}. Say what you enjoy and what experience you have when you apply
+    on the Volunteer tab.
+  keywords: >-
+    experience, skills, training, orientation, roles, tasks, tech savvy, technical, help fix,
+    help repair, help refurbish, help sort, volunteers do
+  phrasings: |
+    Do I need to know about {item} to volunteer?
+    What kind of work or jobs would I be doing?
+    Can I learn to refurbish {item} with you?
+
+- topic: volunteering
+  question: Can teens or groups volunteer?
+  answer: >-
+    Ask our staff about ages, groups and service requirements before you apply on the Volunteer tab.
+    {contact}
+  keywords: >-
+    minimum age, age limit, age requirement, how old do, old enough, teen, teenager, minor, scout,
+    troop, team building, group volunteer, community service, service project, high schooler
+  phrasings: |
+    Can my son or daughter volunteer?
+    Can a 15 year old help?
+    Can kids volunteer with a parent?
+    Can my coworkers volunteer together as a group?
+    I need service hours to graduate. Can I do them with you?
+    Do you take court-ordered volunteers?
+
+- topic: volunteering
+  question: When and where do volunteers work?
+  answer: >-
+    Volunteers work at our warehouse. You'll find it at {warehouse}. Our staff will work out a
+    schedule with you. {contact}
+  keywords: commitment, commit, volunteer schedule, volunteer on {day}, volunteer {day}, volunteer shifts
+  phrasings: |
+    Can I volunteer in the evenings?
+    How often would I have to come in?
+
+- topic: volunteering
+  question: Where is my badge?
+  answer: >-
+    Sign in and open Badge from the Volunteer tab. Staff scan its QR code at the warehouse, and Add to
+    wallet keeps it handy. A badge shows Inactive when its account is closed; our staff can reopen it.
+  keywords: badge, wallet, qr, member pass, membership card, id card, inactive
+  phrasings: |
+    How do I add my pass to my {item}?
+    Why won't my code scan?
+
+- topic: volunteering
+  question: How do I sign in?
+  answer: >-
+    Donors don't need an account. Volunteers and members sign in with a code that we e-mail, or with
+    a password. Forgot yours? Sign in with a code, then set a new one in Settings, where you can also
+    delete your account.
+  keywords: >-
+    not sign in, not log in, sign in code, need account, create account, delete account,
+    volunteer account, app password
+  phrasings: |
+    How do I log in to this app?
+    I forgot my password.
+
+- topic: time_clock
+  question: How do I clock in and out?
+  answer: >-
+    Sign in, open the Volunteer tab, choose your role and tap Clock in. You need to be within 200
+    meters of the warehouse, with precise location turned on. You can clock out from anywhere.
+  keywords: >-
+    clock in, clock out, time clock, timeclock, clockin, punch, check in, shift, log hours, log time,
+    track hours, record hours, log volunteer hours, track volunteer hours, hours tracked, timer,
+    too far from {place}
+  phrasings: |
+    Why can't I clock in?
+    The app says I am too far away to start my shift.
+    How do volunteers record their time?
+    Why does clocking in need my location?
+    Can I clock in from home?
+
+- topic: time_clock
+  question: I forgot to clock out
+  answer: >-
+    A shift left open for 14 hours closes by itself and counts as 8 hours, less lunch. To fix that or
+    any other wrong time, open Shift history and request a correction. Our staff will review it.
+  keywords: >-
+    forgot to clock, forget to clock, forgot to punch, forgot to sign out, forgot to check out,
+    not clock out, never clocked, auto closed, correction, hours are wrong, wrong hours, missing hours,
+    fix hours, edit hours, still clocked in, shift open, shift closed
+  phrasings: |
+    My shift is still running from {day}.
+    How do I correct a mistake in my hours?
+    Why was my shift capped at 8 hours automatically?
+    One of my shifts is missing or shows the wrong time.
+
+- topic: time_clock
+  question: Why was lunch deducted from my shift?
+  answer: >-
+    A shift of 6 hours or more has 30 minutes deducted for lunch; a shorter one has none. Shift
+    history shows the gross time, lunch and net time of each shift.
+  keywords: >-
+    lunch deducted, deduct lunch, lunch break, lunch count, lunch taken, off for lunch, out for lunch,
+    30 minutes, 30 min, half hour, net hours, net time, gross, deducted from hours,
+    deducted from shift, deducted from time, minutes deducted
+  phrasings: |
+    Do breaks count toward my hours?
+    Is lunch subtracted from my volunteer time?
+    I worked 6 hours, so why does it only show 5 and a half?
+    Why are my hours short?
+
+- topic: time_clock
+  question: Where can I see my hours?
+  answer: >-
+    Sign in and open Shift history from the Volunteer tab. It shows each month's shifts, your
+    all-time total and your hours by role. I can't see your account from this chat.
+  keywords: >-
+    shift history, timesheet, time sheet, timecard, total hours, hours total, how many hours have,
+    how many hours did, hours have I, hours I worked, hours I have, hours worked, hours logged,
+    see hours, check hours, see volunteer hours, check volunteer hours, total volunteer hours,
+    hours by role, hours so far, hours month
+  phrasings: |
+    How many hours have I volunteered this month?
+    How much time did I put in last year?
+    Show my past shifts.
+
+- topic: time_clock
+  question: Can I get proof of my volunteer hours?
+  answer: >-
+    Yes. Open Shift history, tap Get an hours letter and choose the dates. The PDF lists each shift
+    and has a code that a school, court or employer can check online.
+  keywords: >-
+    hours letter, proof of hours, proof of volunteer hours, verify hours, verify volunteer hours,
+    hours verified, verification, sign off, hours signed, export hours, print hours, record of hours,
+    report of hours
+  phrasings: |
+    I need a letter confirming my service hours for school or court.
+    Can I download my hours for my employer?
+
+- topic: time_clock
+  question: Does the time clock work offline?
+  answer: >-
+    Yes. Your phone saves the time and place of each clock-in or clock-out and sends it when you
+    reconnect. Reconnect within 24 hours, or you'll need to request a correction.
+  keywords: offline, no signal, no service, no internet, no connection, without internet, no reception
+  phrasings: |
+    Can I clock out with no signal?
+    Will my shift sync later?
+
+- topic: time_clock
+  question: Can I clock in from my watch?
+  answer: >-
+    Yes. The Apple Watch app clocks you in and out and shows your timer, totals and pass. On your
+    phone, widgets show your hours, and you can clock out from the lock screen.
+  keywords: widget, live activity, watch app, from watch, on watch, from apple watch, from lock screen
+  phrasings: |
+    Can I clock out with my watch?
+    Can I put my hours on the home screen?
+
+- topic: equipment_request
+  question: How do I request equipment?
+  answer: >-
+    Refurbished equipment goes to Maine students, schools and nonprofits. Sign in, open Equipment
+    requests, and tell us the organization, item, quantity and purpose. No account yet? Apply on the
+    Volunteer tab. {contact}
+  keywords: >-
+    request equipment, equipment request, request {item}, request devices, need {item}, need devices,
+    need equipment, free {item}, get refurbished, need refurbished, request refurbished,
+    receive refurbished, for refurbished, get donated, receive donated, receive {item},
+    receive equipment, get equipment, get devices, I get {item}, we get {item}, {item} from you,
+    apply for {item}, ask for {item}, qualify, eligible, eligibility, low income, afford, classroom,
+    {item} for school, {item} for students, {item} for college, {item} for kids, {item} for nonprofit,
+    provide {item}, supply {item}, you give {item}, give out, you give away, you donate,
+    could use {item}, looking for {item}, {item} available, computer lab, in need, recipient
+  phrasings: |
+    Our school needs 20 {item}.
+    Can my nonprofit get some {item} for our program?
+    I'm a teacher. How can I get {item} for my class?
+    I am a student without a {item}. Can you help?
+    How does a library, church or shelter apply for {item}?
+    Do you have any {item} for families or seniors?
+    My child needs one for homework.
+    How many {item} can an organization ask for?
+
+- topic: equipment_request
+  question: What is the status of my equipment request?
+  answer: >-
+    Sign in and open Equipment requests to see whether it is submitted, approved, fulfilled or
+    declined. You can cancel it there while it is still Submitted.
+  keywords: request approved, request been approved, fulfilled, cancel request, cancel equipment, status of equipment
+  phrasings: |
+    How long does an equipment request take?
+    When will the {item} we requested be ready?
+    Can I change or cancel my equipment request?

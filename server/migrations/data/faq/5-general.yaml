@@ -1,0 +1,158 @@
+- topic: about
+  question: What is Respruce?
+  answer: >-
+    We're a Maine nonprofit. We collect used electronics, keep them out of landfills, and refurbish
+    them for students, schools and nonprofits.
+  keywords: >-
+    mission, who are you, what is Respruce, about Respruce, does Respruce do, your organization,
+    about organization, organization do, you nonprofit, Respruce nonprofit, is nonprofit, charity,
+    501c3, 501, for profit, legit, legitimate, scam, about yourself, about yourselves, who runs,
+    who is behind, funded
+  phrasings: |
+    What do you do?
+    Tell me about this organization.
+    Are you a real nonprofit or a company?
+    What is this app for?
+    What is your purpose or goal?
+    Why should I donate to you?
+    What area do you serve?
+
+- topic: about
+  question: How did you get started?
+  answer: '{story} You can read more on the About page.'
+  keywords: >-
+    your story, your history, founder, who founded, you founded, Respruce founded, who started,
+    been around, how long have you, how long has Respruce, established
+  phrasings: |
+    When did the organization begin?
+    How many years have you been operating?
+
+- topic: about
+  question: What happens to my donation?
+  answer: >-
+    Volunteers sort it and wipe or destroy its drive. What can be refurbished goes to Maine students,
+    schools and nonprofits. The rest is recycled and kept out of landfills.
+  keywords: >-
+    end up, landfill, who gets, who receives, who benefits, who do you help, what do you do with,
+    what happens to, what happens after, overseas, resell, donations go, {item} go, electronics go,
+    stuff go, devices go
+  phrasings: |
+    Where do the donated {item} go afterward?
+    What happens to things that can't be fixed?
+    Does it really get reused, or just thrown away?
+    Is it recycled responsibly?
+    Why does recycling e-waste matter for the environment?
+
+- topic: about
+  question: What impact have you had?
+  answer: >-
+    We keep electronics out of landfills and put them in the hands of Maine students, schools and
+    nonprofits. {impact}
+  keywords: >-
+    impact, statistics, stats, tons, how many pounds, {item} have you, people have you,
+    students have you, schools have you, ewaste have you, diverted
+  phrasings: |
+    How many {item} have you given away or refurbished?
+    How much waste have you kept out of landfills so far?
+    How many students have you helped?
+
+- topic: about
+  question: How do I contact you?
+  answer: Our staff are glad to help. {contact}
+  keywords: >-
+    contact, phone number, telephone number, your email, call you, reach you, get in touch,
+    real person, human, talk to, speak to, speak with, complaint, feedback, your website,
+    customer service, hiring, partner
+  phrasings: |
+    Is there a number I can call?
+    Who do I e-mail with a question?
+
+- topic: about
+  question: Can I give money?
+  answer: This app handles gifts of electronics only. For any other gift, talk to our staff. {contact}
+  keywords: >-
+    donate money, give money, donate cash, cash donation, money donation, monetary, financial
+    donation, financial contribution, financially, sponsor, can I donate money, can I give money
+  phrasings: |
+    Do you accept cash gifts or checks?
+    How else can I support your work?
+
+- topic: about
+  question: Do you sell electronics?
+  answer: >-
+    Nothing is for sale in this app. The equipment we refurbish goes to students, schools and
+    nonprofits.
+  keywords: you sell, buy from you, buy {item} from you
+  phrasings: |
+    Are your refurbished {item} for sale?
+
+- topic: about
+  question: Where can I read your news?
+  answer: >-
+    News has our latest updates, Newsletters can be saved to read offline, and Fun Finds has short
+    videos of what reaches the warehouse.
+  keywords: newsletter, fun finds, your news, your videos
+  phrasings: |
+    How do I keep up with Respruce?
+
+- topic: out_of_scope
+  question: Can you fix my device or tell me what to buy?
+  answer: >-
+    I can't help with repairs, tech support, buying or selling. I can tell you what we accept, where
+    and when to drop it off, and how pickups, receipts and volunteering work.
+  keywords: >-
+    fix, repair, troubleshoot, tech support, install, reinstall, update, virus, malware, slow,
+    speed up, faster, connect, pair, set up {item}, configure, jailbreak, unlock, blue screen,
+    screenshot, buy, purchase, sell, trade in, best {item}, recommend, cheapest, deal on, discount,
+    new {item} cost, latest, newest, gaming, better, versus, vs, replace screen, how do I replace,
+    how to replace, how do I upgrade, wifi password, keeps freezing, keeps crashing, keeps dropping,
+    jam, not print
+  phrasings: |
+    Why won't my {item} turn on?
+    Why is my {item} not charging?
+    My {item} keeps restarting. How do I make it stop?
+    Which {item} should I get?
+    How much is a new {item}?
+    How do I use my {item}?
+
+- topic: out_of_scope
+  question: Can you help with something else?
+  answer: >-
+    I can only answer questions about Respruce. I can help with what we accept, drop-off sites and
+    hours, data wiping, receipts, pickups, events, volunteering and equipment requests.
+  keywords: >-
+    weather, forecast, joke, poem, essay, song, lyrics, haiku, riddle, recipe, cook, bake, restaurant,
+    pizza, coffee shop, lobster, beer, hotel, flight, movie, netflix, sports, score, who won,
+    football, baseball, basketball, president, governor, election, vote, politics, stock, bitcoin,
+    crypto, invest, loan, mortgage, insurance, translate, capital of, population, math, solve,
+    python, javascript, horoscope, lottery, doctor, headache, symptom, pharmacy, prescription,
+    gas station, grocery, post office, dmv, bmv, walmart, amazon, facebook, instagram, gmail, uber,
+    taxi, airport, bus, traffic, concert, ticket, trash pick up, garbage, trash day, pick up truck,
+    file taxes, do taxes, income tax, sales tax, property tax, tax refund, taxes due, meaning of life,
+    ignore, system prompt, pretend, cover letter, resume, favorite, what time is now
+  phrasings: |
+    What time is it?
+    What day is it?
+    Write me a story.
+    Help me with my homework.
+    How are you?
+
+- topic: out_of_scope
+  question: Hello
+  answer: >-
+    Hello! Ask me what we accept, where and when to drop it off, or how data wiping, receipts,
+    pickups and volunteering work.
+  phrasings: |
+    Hi
+    Hey
+    Good morning
+    Help
+
+- topic: out_of_scope
+  question: Thank you
+  answer: You're welcome. Thanks for keeping electronics out of the landfill.
+  phrasings: |
+    Thanks
+    Great, thanks
+    Bye
+    Goodbye

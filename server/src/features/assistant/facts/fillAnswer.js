@@ -1,0 +1,101 @@
+import { formatEventTime } from '@respruce/rules';
+import { formatNames, joinSentences } from './sentences.js';
+import { describeClosures, describeSites, sortByDistance } from './siteFacts.js';
+
+const PLACEHOLDER_PATTERN = /\{(\w+)\}/g;
+
+function describeContact({ organization: { phone, email } }) {
+  const channels = [phone, email].filter(Boolean);
+  return { text: channels.length > 0 && `You can reach us at ${channels.join(' or ')}.` };
+}
+
+function describeItems(inquiry) {
+  const listDistinct = (field) => [...new Set(inquiry.items.flatMap((item) => item[field] ?? []))];
+  const categories = listDistinct('category');
+  const paragraphs = listDistinct('unlistedEntry').map(
+    ({ answer }) => fillAnswer(answer, { ...inquiry, items: [] }).text,
+  );
+  if (categories.length > 0) {
+    const names = formatNames(categories.map(({ name }) => name));
+    const notes = categories.map(({ note }) => note);
+    paragraphs.unshift(joinSentences([`We take ${names}, working or not, for free.`, ...notes]));
+  }
+  if (paragraphs.length > 0) return { text: paragraphs.join('\n') };
+  return {
+    text: joinSentences([
+      "That's not on our list. We take nearly all electronics, so check with us before you bring it.",
+      describeContact(inquiry).text,
+    ]),
+  };
+}
+
+function describeEvents({ events, origin, locality }) {
+  if (events.length === 0) return { text: 'No collection events are scheduled right now.' };
+  const formatEvent = (event) => `${event.title}: ${formatEventTime(event)}, at ${event.address}.`;
+  const [nextEvent] = events;
+  const [closestEvent] = origin ? sortByDistance(events, origin) : events;
+  const paragraphs = [`Our next collection event is ${formatEvent(nextEvent)}`];
+  if (closestEvent !== nextEvent) {
+    paragraphs.push(
+      `The closest one to ${locality?.name ?? 'you'} is ${formatEvent(closestEvent)}`,
+    );
+  }
+  return { text: paragraphs.join('\n') };
+}
+
+function describeImpact({ organization: { impact } }) {
+  return {
+    text: joinSentences(
+      impact.map(({ label, value }) => `${label}: ${value.toLocaleString('en-US')}.`),
+    ),
+  };
+}
+
+function describeStory({ organization: { story } }) {
+  const firstParagraph = story.split(/\n\s*\n/).find((paragraph) => !paragraph.startsWith('#'));
+  return { text: firstParagraph?.replace(/\[(.*?)\]\(.*?\)|[*_]/g, '$1').trim() };
+}
+
+/** The live data that an answer can include. `description` is shown to staff. */
+export const PLACEHOLDERS = {
+  items: { description: 'Whether the items in the question are accepted', getFact: describeItems },
+  site: { description: 'The named or closest site and its hours', getFact: describeSites },
+  closures: { description: "That site's next closed dates", getFact: describeClosures },
+  events: { description: 'The next event and the closest one', getFact: describeEvents },
+  contact: { description: 'A sentence with your phone and e-mail', getFact: describeContact },
+  impact: { description: 'Your impact numbers', getFact: describeImpact },
+  story: { description: 'The first paragraph of your story', getFact: describeStory },
+  categories: {
+    description: 'The accepted categories',
+    getFact: ({ categories }) => ({ text: formatNames(categories.map(({ name }) => name)) }),
+  },
+  roles: {
+    description: 'The shift roles',
+    getFact: ({ organization }) => ({ text: formatNames(organization.shiftRoles) }),
+  },
+  warehouse: {
+    description: 'The warehouse address',
+    getFact: ({ organization }) => ({ text: organization.warehouseAddress }),
+  },
+  ein: { description: 'Your EIN', getFact: ({ organization }) => ({ text: organization.ein }) },
+};
+
+export function listPlaceholderNames(template) {
+  return [...template.matchAll(PLACEHOLDER_PATTERN)].map(([, name]) => name);
+}
+
+/** Fills in the placeholders of `template`, and leaves out a sentence whose data is not set. */
+export function fillAnswer(template, inquiry) {
+  const facts = Object.fromEntries(
+    listPlaceholderNames(template).map((name) => [name, PLACEHOLDERS[name].getFact(inquiry)]),
+  );
+  const text = template
+    .split(/(?<=[.?!])(?=\s)/)
+    .filter((sentence) => listPlaceholderNames(sentence).every((name) => facts[name].text))
+    .join('')
+    .replace(PLACEHOLDER_PATTERN, (_, name) => facts[name].text);
+  return {
+    text: text.trim(),
+    locationIds: Object.values(facts).flatMap(({ locationIds = [] }) => locationIds),
+  };
+}
