@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useNewsPosts } from '../../hooks/news/useNews';
+import { useLayout } from '../../hooks/useLayout';
+import { SectionTitle } from '../ui';
+import NewsCard from './NewsCard';
+
+export default function LatestStorySection() {
+  const navigation = useNavigation();
+  const { isTablet } = useLayout();
+  const post = useNewsPosts().data?.[0];
+
+  if (!post) return null;
+  return (
+    <>
+      <SectionTitle>Latest story</SectionTitle>
+      <NewsCard
+        post={post}
+        isFeatured={!isTablet}
+        onPress={() => navigation.navigate('NewsPost', { id: post.id })}
+      />
+    </>
+  );
+}
