@@ -1,23 +1,14 @@
-import { useState } from 'react';
 import { EmptyState, QueryContent, Screen, ScreenList } from '../../components/common';
 import CoverSkeleton from '../../components/content/CoverSkeleton';
 import SplitView from '../../components/content/SplitView';
 import NewsArticle from '../../components/news/NewsArticle';
 import NewsCard from '../../components/news/NewsCard';
-import { useIsSplitView } from '../../hooks/content/useIsSplitView';
+import { useListSelection } from '../../hooks/content/useListSelection';
 import { useNewsPosts } from '../../hooks/news/useNews';
 
 export default function NewsScreen({ navigation }) {
   const query = useNewsPosts();
-  const isSplitView = useIsSplitView();
-  const [selectedId, setSelectedId] = useState(null);
-  const posts = query.data ?? [];
-  const openPost = isSplitView ? (posts.find(({ id }) => id === selectedId) ?? posts[0]) : null;
-
-  function handleSelect({ id }) {
-    if (isSplitView) setSelectedId(id);
-    else navigation.navigate('NewsPost', { id });
-  }
+  const { selectedItem: openPost, openItem } = useListSelection(query.data ?? [], 'NewsPost');
 
   const list = (
     <ScreenList
@@ -25,9 +16,9 @@ export default function NewsScreen({ navigation }) {
       renderItem={({ item: post, index }) => (
         <NewsCard
           post={post}
-          isFeatured={index === 0 && !isSplitView}
+          isFeatured={index === 0 && !openPost}
           isSelected={post === openPost}
-          onPress={() => handleSelect(post)}
+          onPress={() => openItem(post)}
         />
       )}
       ListEmptyComponent={

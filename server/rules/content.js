@@ -1,4 +1,4 @@
-import { formatInstant, getLocalDate } from './calendar.js';
+import { formatInstant, formatLocalDate, getLocalDate } from './calendar.js';
 
 const ALLOWED_LINK_PATTERN = /^(https?:\/\/|mailto:|tel:)/i;
 const VIDEO_ID_PATTERN = /^[\w-]{11}$/;
@@ -37,4 +37,14 @@ export function formatEventTime({ startsAt, endsAt }) {
   const isSingleDay = getLocalDate(startsAt) === getLocalDate(endsAt);
   const endDay = isSingleDay ? '' : `${formatEventDay(endsAt)} · `;
   return `${formatEventDay(startsAt)} · ${formatEventHour(startsAt)} – ${endDay}${formatEventHour(endsAt)}`;
+}
+
+export function formatIssueMonth({ issueDate }) {
+  return formatLocalDate(issueDate, 'MMMM yyyy');
+}
+
+/** Returns text such as "640 KB" or "2.4 MB". */
+export function formatFileSize(sizeBytes) {
+  const kilobytes = Math.ceil(sizeBytes / 1000);
+  return kilobytes < 1000 ? `${kilobytes} KB` : `${(kilobytes / 1000).toFixed(1)} MB`;
 }

@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+import { createPersistedStore } from './createPersistedStore';
+
+/** `issuesById` holds each issue whose PDF is completely saved, with its `savedAt` timestamp. */
+export const useSavedNewsletterStore = createPersistedStore({
+  name: 'savedNewsletters',
+  version: 1,
+  initialState: { issuesById: {} },
+});
+
+/** Maps the id of each issue being downloaded to `{ progress, abortController }`. */
+export const useNewsletterDownloadStore = create(() => ({}));
