@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '@respruce/rules';
-import argon2 from 'argon2';
-import { generateToken } from '../../src/secrets.js';
+import { generateBadgeCode } from '../../src/features/badges/codes.js';
+import { hashPassword } from '../../src/features/sessions/passwords.js';
 
 const ACCOUNTS_URL = new URL('../../../dev/accounts.json', import.meta.url);
 
@@ -33,7 +33,7 @@ export async function loadSampleUsers({ database, clock }) {
     const [user] = await database('users')
       .insert({
         accountStatus: 'active',
-        badgeCode: generateToken(),
+        badgeCode: generateBadgeCode(),
         createdAt: new Date(clock.now() - ageDays * DAY_MS),
         ...columns,
       })
@@ -44,7 +44,7 @@ export async function loadSampleUsers({ database, clock }) {
   const accounts = JSON.parse(await readFile(ACCOUNTS_URL, 'utf8'));
   const users = { others: [] };
   for (const [key, { email, password }] of Object.entries(accounts)) {
-    const passwordHash = await argon2.hash(password);
+    const passwordHash = await hashPassword(password);
     users[key] = await insertUser({ ...LOGIN_PROFILES[key], email, passwordHash }, 800);
   }
   for (const [index, displayName] of OTHER_NAMES.entries()) {

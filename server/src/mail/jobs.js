@@ -1,4 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { enqueueJob } from '../jobs/enqueueJob.js';
+import { hashToken } from '../secrets.js';
+
+// graphile_worker.jobs does not expose payloads, so the job key identifies the recipient.
+function getJobKeyPrefix(email) {
+  return `message:${hashToken(email)}:`;
+}
 
 /**
  * Queues a message, which is retried until the SMTP server accepts it. The message is stored in
@@ -7,7 +14,18 @@ import { enqueueJob } from '../jobs/enqueueJob.js';
  * @param {import('./createMailer.js').Message} message
  */
 export function enqueueMessage(context, message) {
-  return enqueueJob(context, 'send_message', message);
+  const jobKey = getJobKeyPrefix(message.to) + randomUUID();
+  return enqueueJob(context, 'send_message', message, { jobKey });
+}
+
+/** Deletes the waiting and the failed messages to `email`. */
+export async function cancelQueuedMessages({ database }, email) {
+  await database.raw(
+    `select graphile_worker.complete_jobs(
+       array(select id from graphile_worker.jobs where starts_with(key, ?))
+     )`,
+    [getJobKeyPrefix(email)],
+  );
 }
 
 export const mailJobs = [

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { deleteAccount } from './deleteAccount.js';
 import { serializeUser } from './serializeUser.js';
 import { setPassword } from './setPassword.js';
 
@@ -7,6 +8,11 @@ export function createAccountRouter(context) {
 
   router.get('/me', async ({ user }, response) => {
     response.json(await serializeUser(context, user));
+  });
+
+  router.delete('/me', async ({ user }, response) => {
+    await deleteAccount(context, user.id);
+    response.status(204).end();
   });
 
   router.put('/me/password', async ({ user, sessionToken, ip, body }, response) => {

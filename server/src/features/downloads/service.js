@@ -3,15 +3,20 @@ import { generateToken, hashToken } from '../../secrets.js';
 
 const DOWNLOAD_LINK_LIFETIME_MS = 2 * MINUTE_MS;
 
-/** Stores a private file and returns a short-lived link that opens it without a session token. */
+/**
+ * Stores a private file and returns a short-lived link that opens it without a session token.
+ * With `userId`, deleting that account also deletes the file.
+ */
 export async function createDownloadLink(
   { database, clock, config },
   { fileName, contentType, content },
+  userId = null,
 ) {
   const token = generateToken();
   const expiresAt = new Date(clock.now().getTime() + DOWNLOAD_LINK_LIFETIME_MS);
   await database('downloads').insert({
     tokenHash: hashToken(token),
+    userId,
     fileName,
     contentType,
     content,
@@ -25,6 +30,10 @@ export function findDownload({ database, clock }, token) {
     .where({ tokenHash: hashToken(token) })
     .where('expiresAt', '>', clock.now())
     .first();
+}
+
+export function deleteUserDownloads({ database }, userId) {
+  return database('downloads').where({ userId }).delete();
 }
 
 export function deleteExpiredDownloads({ database, clock }) {

@@ -1,6 +1,6 @@
 import { normalizeEmail } from '@respruce/rules';
 import { Problem } from '../../http/problems.js';
-import { consumeRateLimit } from '../../http/rateLimits.js';
+import { consumeRateLimit, resetRateLimit } from '../../http/rateLimits.js';
 import { parseEmail } from '../accounts/parseEmail.js';
 import { findUserByEmail } from '../accounts/queries.js';
 import { redeemSignInCode } from './codes.js';
@@ -11,7 +11,7 @@ import { INVALID_CREDENTIALS } from './problems.js';
 const IP_ADDRESS_LIMIT = { name: 'sign_in_requests_per_ip', maxCount: 2000, windowSeconds: 3600 };
 const CODE_REQUEST_LIMIT = { name: 'codes_per_email', maxCount: 5, windowSeconds: 900 };
 // Each method has its own count, so that guessing at a password cannot lock out sign-in by code.
-const PASSWORD_ATTEMPT_LIMIT = { name: 'passwords_per_email', maxCount: 100, windowSeconds: 900 };
+const PASSWORD_ATTEMPT_LIMIT = { name: 'passwords_per_email', maxCount: 10, windowSeconds: 900 };
 const CODE_ATTEMPT_LIMIT = { name: 'code_attempts_per_email', maxCount: 20, windowSeconds: 21_600 };
 
 /** Queues a code for `email`. It behaves the same whether or not the address has an account. */
@@ -38,6 +38,8 @@ export async function findUserByCredentials(context, { email, password = '', cod
     : await matchesPassword(user?.passwordHash, password);
   if (!isMatch) return undefined;
 
+  await resetRateLimit(context, attemptLimit, normalizedEmail);
+  if (code) await resetRateLimit(context, CODE_REQUEST_LIMIT, normalizedEmail);
   return user;
 }
 

@@ -1,0 +1,27 @@
+/** Requests a sign-in code over HTTP, delivers its e-mail, and returns the code. */
+export async function receiveSignInCode(server, email) {
+  await server.api.post('/sign-in-codes').send({ email }).expect(204);
+  await server.runJobs();
+  const [code] = server.mailbox
+    .getMessages()
+    .at(-1)
+    .text.match(/^\d{6}$/m);
+  return code;
+}
+
+export function getOtherCode(code) {
+  return code === '000000' ? '000001' : '000000';
+}
+
+export function postSession(server, credentials) {
+  return server.api.post('/sessions').send(credentials);
+}
+
+/** Calls `sendRequest` `requestCount` times in sequence and returns the response statuses. */
+export async function repeatRequest(requestCount, sendRequest) {
+  const statuses = [];
+  for (let index = 0; index < requestCount; index += 1) {
+    statuses.push((await sendRequest(index)).status);
+  }
+  return statuses;
+}
