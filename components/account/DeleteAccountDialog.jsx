@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { deleteAccount } from '../../services/api/account';
-import { endSession } from '../../services/session';
+import { deleteSignedInAccount } from '../../services/deleteAccount';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { ConfirmDialog, Notice } from '../ui';
@@ -10,14 +9,9 @@ const ERROR_MESSAGES = {
     'Yours is the only staff account. Make someone else staff on the admin site first.',
 };
 
-async function deleteAccountAndSignOut() {
-  await deleteAccount();
-  await endSession('deleted');
-}
-
 export default function DeleteAccountDialog({ onClose }) {
   const mutation = useMutation({
-    mutationFn: deleteAccountAndSignOut,
+    mutationFn: deleteSignedInAccount,
     onSuccess: () => showToast('Your account has been deleted.'),
   });
 

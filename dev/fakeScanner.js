@@ -1,3 +1,0 @@
-export function createFakeScanner(_deviceState) {
-  return {};
-}
