@@ -1,6 +1,7 @@
 import { formatCount } from '@respruce/rules';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/theme';
+import GivingStatementButton from '../documents/GivingStatementButton';
 import { Text } from '../ui';
 
 /** `total` is undefined when every receipt of the year is void. */
@@ -17,6 +18,7 @@ export default function TaxYearHeader({ taxYear, total }) {
           </Text>
         )}
       </View>
+      {total && <GivingStatementButton taxYear={taxYear} />}
     </View>
   );
 }

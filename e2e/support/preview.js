@@ -38,6 +38,7 @@ async function openPreview(page, path, { account, deviceState, onboardingDone = 
   }
   await page.addInitScript(
     ([initialStorage, initialDeviceState]) => {
+      if (window !== window.top) return;
       if (!window.localStorage.getItem('apiPort'))
         Object.assign(window.localStorage, initialStorage);
       window.initialDeviceState = initialDeviceState;

@@ -1,13 +1,16 @@
 import { formatCount, formatInstant } from '@respruce/rules';
 import { Fragment } from 'react';
+import IdentityCard from '../../components/account/IdentityCard';
 import { Screen, ScreenScrollView } from '../../components/common';
+import ActivityStats from '../../components/more/ActivityStats';
 import { ListRow, RowGroup, SectionTitle } from '../../components/ui';
+import { useSavedNewsletterCount } from '../../hooks/newsletters/useNewsletters';
 import { useReceiptTotals } from '../../hooks/receipts/useReceipts';
 import { useNow } from '../../hooks/useNow';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useSessionUser } from '../../hooks/useSession';
 
-function buildSections({ user, receiptCount }) {
+function buildSections({ user, receiptCount, savedNewsletterCount }) {
   const receiptsSubtitle = receiptCount
     ? `${formatCount(receiptCount, 'receipt')} this tax year`
     : 'By tax year, with PDFs';
@@ -45,7 +48,9 @@ function buildSections({ user, receiptCount }) {
       {
         routeName: 'Newsletters',
         title: 'Newsletters',
-        subtitle: 'Save issues to read offline',
+        subtitle: savedNewsletterCount
+          ? `${savedNewsletterCount} saved for offline`
+          : 'Save issues to read offline',
         icon: 'book-open-page-variant-outline',
         tint: 'blue',
       },
@@ -83,11 +88,16 @@ export default function MoreScreen({ navigation }) {
   const receiptCount = totalsQuery.data?.find(
     ({ taxYear }) => taxYear === currentYear,
   )?.receiptCount;
+  const savedNewsletterCount = useSavedNewsletterCount();
+  const sections = buildSections({ user, receiptCount, savedNewsletterCount });
 
   return (
     <Screen title="More">
       <ScreenScrollView>
-        {Object.entries(buildSections({ user, receiptCount })).map(([title, rows]) => (
+        <IdentityCard>
+          <ActivityStats receiptTotals={totalsQuery.data} />
+        </IdentityCard>
+        {Object.entries(sections).map(([title, rows]) => (
           <Fragment key={title}>
             <SectionTitle>{title}</SectionTitle>
             <RowGroup>

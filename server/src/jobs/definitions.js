@@ -8,6 +8,7 @@ import { sessionJobs } from '../features/sessions/jobs.js';
 import { shiftJobs } from '../features/shifts/jobs.js';
 import { rateLimitJobs } from '../http/rateLimits.js';
 import { mailJobs } from '../mail/jobs.js';
+import { recoveryJobs } from './recoveryJobs.js';
 
 /**
  * A job that throws is retried with exponential backoff. `schedule` is a cron expression in UTC.
@@ -23,6 +24,7 @@ export const JOB_DEFINITIONS = [
   ...photoJobs,
   ...rateLimitJobs,
   ...receiptJobs,
+  ...recoveryJobs,
   ...sessionJobs,
   ...shiftJobs,
 ];

@@ -1,16 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import {
-  countReceiptItems,
-  getLocalDate,
-  isValidEmail,
-  MINUTE_MS,
-  normalizeEmail,
-  ORGANIZATION_TIMEZONE,
-} from '@respruce/rules';
+import { countReceiptItems, getLocalDate, MINUTE_MS, ORGANIZATION_TIMEZONE } from '@respruce/rules';
 import { runInTransaction } from '../../context.js';
 import { getOwnerColumns } from '../../http/ownership.js';
-import { INVALID_EMAIL, Problem } from '../../http/problems.js';
+import { Problem } from '../../http/problems.js';
 import { generateVerificationCode } from '../../secrets.js';
+import { parseEmail } from '../accounts/parseEmail.js';
 import { getIssuer } from '../organization/issuer.js';
 import { enqueueReceiptEmail } from './jobs.js';
 import { DONATION_IN_FUTURE, RECEIPT_VOID } from './problems.js';
@@ -18,11 +12,6 @@ import { findReceipt, insertReceipt, updateReceipt } from './queries.js';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const NO_OWNER = { userId: null, installationHash: null };
-
-function parseEmail(email) {
-  if (!isValidEmail(email)) throw new Problem(INVALID_EMAIL, 'email must be one e-mail address');
-  return normalizeEmail(email);
-}
 
 /**
  * Stores a receipt and queues its e-mail in one transaction. If `donation.id` is already stored,
