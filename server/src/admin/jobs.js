@@ -1,4 +1,7 @@
+import { compactDailyTotals } from './reports/totals.js';
+
 export const adminJobs = [
+  { name: 'compact_daily_totals', schedule: '40 * * * *', run: compactDailyTotals },
   {
     name: 'delete_expired_admin_sessions',
     schedule: '20 * * * *',

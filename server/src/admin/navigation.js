@@ -1,3 +1,5 @@
+import { capCount, listWaitingQueues } from './today/queues.js';
+
 /** The sidebar, in order. `pathSegments` are the first segments of the paths in each section. */
 export const SECTIONS = [
   { key: 'today', label: 'Today', icon: 'view-dashboard-outline', pathSegments: [''] },
@@ -25,14 +27,22 @@ export function findSection(request) {
   return SECTIONS.find(({ pathSegments }) => pathSegments.includes(firstSegment));
 }
 
-export function createNavigationLoader(_context) {
+function sumSectionCounts(queues, sectionKey) {
+  return queues
+    .filter(({ section }) => section === sectionKey)
+    .reduce((total, { count }) => total + count, 0);
+}
+
+export function createNavigationLoader(context) {
   return async function loadNavigation(request, response, next) {
+    const queues = await listWaitingQueues(context);
     const currentSection = findSection(request);
     response.locals.currentPath = `/admin${request.path}`;
     response.locals.navigation = SECTIONS.map((section) => ({
       ...section,
       href: `/admin/${section.pathSegments[0]}`,
       isCurrent: section === currentSection,
+      count: capCount(sumSectionCounts(queues, section.key)),
     }));
     next();
   };

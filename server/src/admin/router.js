@@ -1,6 +1,7 @@
 import express from 'express';
 import { createAssetRouter } from './assets.js';
 import { createAuditAdminRouter } from './audit/routes.js';
+import { createCategoryAdminRouter } from './categories/routes.js';
 import { createContentAdminRouter } from './content/routes.js';
 import { createDocumentAdminRouter } from './documents/routes.js';
 import { createEquipmentAdminRouter } from './equipment/routes.js';
@@ -8,11 +9,14 @@ import { createErrorPageHandler, rejectUnknownPath } from './errorPages.js';
 import { createEventAdminRouter } from './events/routes.js';
 import { createFaqAdminRouter } from './faq/routes.js';
 import { parseMultipartForm, parseUrlEncodedForm, rejectNulCharacters } from './forms/parsers.js';
+import { createLocationAdminRouter } from './locations/routes.js';
 import { createNavigationLoader } from './navigation.js';
 import { createPeopleAdminRouter } from './people/routes.js';
 import { createPickupAdminRouter } from './pickups/routes.js';
 import { createReceiptAdminRouter } from './receipts/routes.js';
+import { createReportAdminRouter } from './reports/routes.js';
 import { createSessionLoader, createStaffGuard, requireCsrfToken } from './sessions.js';
+import { createSettingsAdminRouter } from './settings/routes.js';
 import { createShiftAdminRouter } from './shifts/routes.js';
 import { createSignInRouter, createSignOutRouter } from './sign-in/routes.js';
 import { configureTemplates } from './templates.js';
@@ -39,14 +43,18 @@ export function createAdminRouter(context) {
   admin.use(parseMultipartForm, rejectNulCharacters, requireCsrfToken);
   admin.use(
     createAuditAdminRouter(context),
+    createCategoryAdminRouter(context),
     createContentAdminRouter(context),
     createDocumentAdminRouter(context),
     createEquipmentAdminRouter(context),
     createEventAdminRouter(context),
     createFaqAdminRouter(context),
+    createLocationAdminRouter(context),
     createPeopleAdminRouter(context),
     createPickupAdminRouter(context),
     createReceiptAdminRouter(context),
+    createReportAdminRouter(context),
+    createSettingsAdminRouter(context),
     createShiftAdminRouter(context),
     createSignOutRouter(context),
     createTodayAdminRouter(context),

@@ -13,6 +13,8 @@ import { BRAND_COLORS, BRAND_NAME, LOGO_SVG } from '../brand.js';
 
 const { SafeString } = nunjucks.runtime;
 
+const COMPACT_NUMBER_FORMAT = new Intl.NumberFormat('en-US', { notation: 'compact' });
+
 /** Renders a decorative Material Design icon from its kebab-case name. */
 function renderIcon(name) {
   const exportName = `mdi-${name}`.replace(/-(.)/g, (_, letter) => letter.toUpperCase());
@@ -73,6 +75,7 @@ const FILTERS = {
   minutes: formatMinutes,
   count: formatCount,
   number: (value) => value.toLocaleString('en-US'),
+  compactNumber: COMPACT_NUMBER_FORMAT.format,
   initials: getInitials,
 };
 

@@ -238,3 +238,58 @@ input.form-control[autocomplete='one-time-code'] {
     transition: scale 120ms;
   }
 }
+
+.form-footer {
+  flex-flow: row wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  padding: 16px 20px;
+}
+
+.form-footer .field {
+  margin: 0;
+}
+
+.card-content > .field-row:last-child {
+  margin-bottom: -16px;
+}
+
+/* A compact repeater shows the labels of its first row only. */
+.repeater-compact .repeater-row + .repeater-row {
+  margin-top: -8px;
+}
+
+.repeater-compact .repeater-row + .repeater-row .form-label {
+  position: absolute;
+  clip-path: inset(50%);
+}
+
+.repeater-compact .repeater-row + .repeater-row > .button {
+  margin-top: 0;
+}
+
+.icon-choices {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+
+.icon-choices label {
+  position: relative;
+}
+
+.icon-choices input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  border-radius: var(--smallRadius);
+  cursor: pointer;
+  appearance: none;
+}
+
+.icon-choices input:checked + .icon-tile {
+  background: var(--primary);
+  color: var(--surface);
+}

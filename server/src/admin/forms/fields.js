@@ -29,6 +29,9 @@ export const fields = {
       .min(1, REQUIRED_MESSAGE)
       .max(maxLength, `Use at most ${formatNumber(maxLength)} characters.`),
 
+  /** Text on one line: each run of whitespace becomes a space. */
+  line: (maxLength) => fields.text(maxLength).overwrite((text) => text.replace(/\s+/g, ' ')),
+
   /** A blank or absent field gives `blankValue`. */
   optional: (schema, blankValue = null) =>
     z

@@ -10,6 +10,7 @@ import { submitForm } from '../forms/submitForm.js';
 import { readFilters } from '../lists/filters.js';
 import { fetchListPage } from '../lists/paging.js';
 import { createSectionRouter } from '../sectionRouter.js';
+import { createIssueReceiptRouter } from './issueRoutes.js';
 import { RECEIPT_SOURCE_LABELS, RECEIPT_STATUS_LABELS } from './labels.js';
 import { selectReceipts } from './queries.js';
 
@@ -30,6 +31,7 @@ function buildVoidMessage({ email, number, donorName, voidReason }) {
 
 export function createReceiptAdminRouter(context) {
   const router = createSectionRouter();
+  router.use(createIssueReceiptRouter(context));
 
   async function requireReceipt(id) {
     return requireRecord(await findReceipt(context, id), `receipt ${id}`);
