@@ -1,10 +1,11 @@
-import { addDaysToLocalDate, getLocalDate } from './calendar.js';
+import { addDaysToLocalDate, formatLocalDate, getLocalDate } from './calendar.js';
 
 export const PICKUP_MAX_PHOTO_COUNT = 6;
 export const PHOTO_MAX_SIDE_PIXELS = 1600;
 export const PICKUP_MIN_LEAD_DAYS = 2;
 export const PICKUP_MAX_LEAD_DAYS = 365;
 export const PICKUP_DESCRIPTION_MAX_LENGTH = 1000;
+export const PICKUP_PHONE_MAX_LENGTH = 40;
 export const ADDRESS_MAX_LENGTH = 200;
 
 export const PICKUP_STATUS_LABELS = {
@@ -32,6 +33,11 @@ export function getPickupDateRange(now) {
 export function isValidPickupDate(localDate, now) {
   const { minDate, maxDate } = getPickupDateRange(now);
   return localDate >= minDate && localDate <= maxDate;
+}
+
+/** Returns text such as "Sunday, January 10, 2027". */
+export function formatPickupDate(localDate) {
+  return formatLocalDate(localDate, 'EEEE, MMMM d, yyyy');
 }
 
 /** Returns a North American number as "(207) 555-0142 ext. 12", or null if `text` is not one. */

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { QueryContent, Screen, ScreenScrollView } from '../../components/common';
+import PickupCertificate from '../../components/documents/PickupCertificate';
+import PhotoGallery from '../../components/pickups/PhotoGallery';
+import PickupDetailRows from '../../components/pickups/PickupDetailRows';
+import PickupStatusPill from '../../components/pickups/PickupStatusPill';
+import PickupTimeline from '../../components/pickups/PickupTimeline';
+import { Button, Card, ListRow, RowGroup, SectionTitle, Text } from '../../components/ui';
+import { usePickup } from '../../hooks/pickups/usePickups';
+import { spacing } from '../../styles/theme';
+import { describePickupDate } from '../../utils/describePickupDate';
+
+// Staff can also issue a certificate that the donor asked for after sending the request.
+function mayHaveCertificate({ status, wantsCertificate }) {
+  return status === 'completed' || (wantsCertificate && status !== 'declined');
+}
+
+export default function PickupDetailScreen({ navigation, route }) {
+  const query = usePickup(route.params.id);
+  return (
+    <Screen title="Pickup" subtitle={query.data && `Request ${query.data.number}`}>
+      <QueryContent query={query}>
+        {(pickup) => (
+          <ScreenScrollView onRefresh={query.refetch}>
+            <Card>
+              <View style={styles.summary}>
+                <PickupStatusPill status={pickup.status} />
+                {pickup.status !== 'declined' && (
+                  <Text role="heading" variant="heading">
+                    {describePickupDate(pickup)}
+                  </Text>
+                )}
+              </View>
+              <PickupTimeline pickup={pickup} />
+              {pickup.status === 'declined' && (
+                <Button
+                  variant="secondary"
+                  isCompact
+                  icon="map-marker-outline"
+                  label="Find a drop-off site"
+                  onPress={() => navigation.navigate('Tabs', { screen: 'DropOff' }, { pop: true })}
+                />
+              )}
+            </Card>
+            {mayHaveCertificate(pickup) && <PickupCertificate pickupId={pickup.id} />}
+            <SectionTitle>Items</SectionTitle>
+            <Card>
+              <PhotoGallery key={pickup.id} photoIds={pickup.photos} />
+              <Text selectable>{pickup.description}</Text>
+            </Card>
+            <SectionTitle>Where and when</SectionTitle>
+            <PickupDetailRows pickup={pickup} />
+            <RowGroup>
+              <ListRow
+                icon="message-text-outline"
+                tint="copper"
+                title="Questions or changes?"
+                subtitle={`Contact us and mention ${pickup.number}.`}
+                onPress={() => navigation.navigate('About')}
+              />
+            </RowGroup>
+          </ScreenScrollView>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'flex-start', gap: spacing.sm },
+});

@@ -1,0 +1,19 @@
+import { apiClient, getCredentialHeaders, UPLOAD_TIMEOUT_MS } from './client';
+
+/**
+ * @param {ArrayBuffer} jpegBytes
+ * @param {(fraction: number) => void} onProgress
+ * @returns {Promise<import('./schema').components['responses']['UploadedPhoto']['content']['application/json']>}
+ */
+export function uploadPhoto(id, jpegBytes, onProgress) {
+  return apiClient.put(`/photos/${id}`, jpegBytes, {
+    headers: { 'Content-Type': 'image/jpeg' },
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+  });
+}
+
+/** @returns {import('expo-image').ImageSource} */
+export function getPhotoSource(id) {
+  return { uri: apiClient.getUri({ url: `/photos/${id}` }), headers: getCredentialHeaders() };
+}
