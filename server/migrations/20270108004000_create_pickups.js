@@ -25,11 +25,20 @@ export async function up(knex) {
       scheduled_date date,
       schedule_note text not null default '',
       completed_date date,
+      -- Kept here because the receipt may have to wait for the donor's name and e-mail address.
+      collected_items jsonb not null default '[]',
       receipt_id uuid unique references receipts,
       decline_reason text,
       declined_at timestamptz,
       -- Set when the owner's account is deleted, which empties every personal column.
       anonymized_at timestamptz,
+      pickup_date date
+        generated always as (coalesce(completed_date, scheduled_date, preferred_date)) stored,
+      search_text text generated always as (
+        'P-' || serial_number::text || ' ' || description || ' ' || address || ' '
+        || coalesce(donor_name, '') || ' ' || coalesce(email, '') || ' '
+        || contact_phone || ' ' || translate(contact_phone, '() -', '')
+      ) stored,
       constraint pickups_single_owner check (num_nonnulls(user_id, installation_hash) <= 1),
       constraint pickups_status_has_details check (
         case status
@@ -44,6 +53,14 @@ export async function up(knex) {
     create index on pickups (installation_hash) where installation_hash is not null;
     create index on pickups (status, created_at);
     create index on pickups (created_at, id);
+    create index on pickups (pickup_date);
+    create index on pickups (serial_number) where status = 'completed' and receipt_id is null;
+    create index on pickups using gin (search_text gin_trgm_ops) with (fastupdate = off);
+    create index pickups_queue_order on pickups (
+      (status <> 'submitted'),
+      (case when status in ('submitted', 'scheduled') then pickup_date end),
+      serial_number desc
+    );
 
     -- A photo is uploaded before its pickup, so pickup_id starts as null.
     create table photos (

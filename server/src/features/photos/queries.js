@@ -4,6 +4,15 @@ export function findPhoto({ database }, id) {
   return database('photos').where({ id }).first();
 }
 
+/** Reads a photo's `contentType` and `content`. With `owner`, only if the photo is theirs. */
+export function findPhotoFile({ database }, id, owner) {
+  return database('photos')
+    .join('files', 'files.id', 'fileId')
+    .where('photos.id', id)
+    .where(owner ? matchOwner(owner) : {})
+    .first('contentType', 'content');
+}
+
 /** Returns the new row, or undefined if a photo with this id exists. */
 export async function insertPhoto({ database }, photo) {
   const [row] = await database('photos').insert(photo).onConflict('id').ignore().returning('*');

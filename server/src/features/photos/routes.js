@@ -1,18 +1,12 @@
 import { Router } from 'express';
-import { isOwnedBy } from '../../http/ownership.js';
 import { requireRecord } from '../../http/problems.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { parseImageBody } from '../files/images.js';
-import { findFile } from '../files/queries.js';
-import { findPhoto } from './queries.js';
+import { findPhotoFile } from './queries.js';
 import { uploadPhoto } from './service.js';
 
 const IP_ADDRESS_LIMIT = { name: 'photos_per_ip', maxCount: 1200, windowSeconds: 3600 };
 const OWNER_LIMIT = { name: 'photos_per_owner', maxCount: 60, windowSeconds: 3600 };
-
-function canViewPhoto({ owner, user }, photo) {
-  return isOwnedBy(photo, owner) || (user?.role === 'staff' && user.accountStatus === 'active');
-}
 
 export function createPhotoRouter(context) {
   const router = Router();
@@ -29,10 +23,9 @@ export function createPhotoRouter(context) {
     response.status(isNew ? 201 : 200).json({ id: photo.id });
   });
 
-  router.get('/photos/:id', async (request, response) => {
-    const { id } = request.params;
-    const photo = await findPhoto(context, id);
-    const file = photo && canViewPhoto(request, photo) && (await findFile(context, photo.fileId));
+  router.get('/photos/:id', async ({ owner, user, params: { id } }, response) => {
+    const isActiveStaff = user?.role === 'staff' && user.accountStatus === 'active';
+    const file = await findPhotoFile(context, id, isActiveStaff ? null : owner);
     const { contentType, content } = requireRecord(file, `photo ${id}`);
     response.type(contentType).send(content);
   });

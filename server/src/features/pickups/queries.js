@@ -1,5 +1,6 @@
 import { matchOwner } from '../../http/ownership.js';
 import { fetchPage } from '../../http/pagination.js';
+import { requireRecord } from '../../http/problems.js';
 
 /** Builds a query for pickups, each with its `photoIds` in the donor's order. */
 export function selectPickups({ database }) {
@@ -13,6 +14,15 @@ export function selectPickups({ database }) {
 
 export function findPickup(context, id) {
   return selectPickups(context).where({ id }).first();
+}
+
+export async function requirePickup(context, id) {
+  return requireRecord(await findPickup(context, id), `pickup ${id}`);
+}
+
+/** Reads a pickup and holds its row lock until the transaction ends. */
+export function lockPickup({ database }, id) {
+  return database('pickups').where({ id }).forUpdate().first();
 }
 
 export function findOwnedPickup(context, owner, id) {
