@@ -1,3 +1,11 @@
-export function createFakeBackgroundTask(_deviceState) {
-  return {};
+export function createFakeBackgroundTask(deviceState) {
+  let runTask;
+  return {
+    define(task) {
+      runTask = task;
+    },
+    start: async () => deviceState.setState({ isBackgroundTaskStarted: true }),
+    /** Runs the task as the system would. */
+    run: () => runTask(),
+  };
 }

@@ -1,1 +1,5 @@
-export const push = {};
+import { createPushGateway } from '../pushGateway';
+import { backgroundTask } from './backgroundTask';
+import { notifications } from './notifications';
+
+export const push = createPushGateway({ notifications, backgroundTask });

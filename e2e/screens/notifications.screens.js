@@ -1,0 +1,16 @@
+const { test } = require('@playwright/test');
+const { openPreview, saveScreenshot } = require('../support/preview');
+
+const STATES = [
+  { name: 'list', account: 'member', expectedText: 'Equipment request declined' },
+  { name: 'empty', account: 'closed', expectedText: 'Choose what you get' },
+  { name: 'guest', expectedText: 'Sign in for updates' },
+];
+
+for (const { name, account, expectedText } of STATES) {
+  test(`notifications: ${name}`, async ({ page }) => {
+    await openPreview(page, '/notifications', { account });
+    await page.getByText(expectedText).waitFor();
+    await saveScreenshot(page, `notifications/${name}`);
+  });
+}

@@ -1,0 +1,45 @@
+import { canChangeEquipmentStatus } from '@respruce/rules';
+import { QueryContent, Screen, ScreenScrollView } from '../../components/common';
+import CancelEquipmentRequestButton from '../../components/equipment/CancelEquipmentRequestButton';
+import EquipmentRequestSummary from '../../components/equipment/EquipmentRequestSummary';
+import EquipmentTimeline from '../../components/equipment/EquipmentTimeline';
+import { Card, Notice, SectionTitle, Text } from '../../components/ui';
+import { useEquipmentRequest } from '../../hooks/equipment/useEquipmentRequests';
+import { useSessionUser } from '../../hooks/useSession';
+
+export default function EquipmentRequestDetailScreen({ route }) {
+  const query = useEquipmentRequest(route.params.id);
+  const isActive = useSessionUser()?.accountStatus === 'active';
+
+  return (
+    <Screen title="Equipment request">
+      <QueryContent query={query}>
+        {(equipmentRequest) => (
+          <ScreenScrollView onRefresh={query.refetch}>
+            <Card>
+              <EquipmentRequestSummary equipmentRequest={equipmentRequest} />
+            </Card>
+            {equipmentRequest.staffNote !== '' && (
+              <Notice
+                icon="message-text-outline"
+                title="From our staff"
+                message={equipmentRequest.staffNote}
+              />
+            )}
+            <SectionTitle>Status</SectionTitle>
+            <Card>
+              <EquipmentTimeline equipmentRequest={equipmentRequest} />
+            </Card>
+            <SectionTitle>Purpose</SectionTitle>
+            <Card>
+              <Text selectable>{equipmentRequest.purpose}</Text>
+            </Card>
+            {isActive && canChangeEquipmentStatus(equipmentRequest, 'cancelled') && (
+              <CancelEquipmentRequestButton key={equipmentRequest.id} id={equipmentRequest.id} />
+            )}
+          </ScreenScrollView>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
