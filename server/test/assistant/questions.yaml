@@ -23,6 +23,26 @@ accepted_item:
   - Do you deal with solar panels?
   - crt monitors yes or no
   - The laptop has no hard drive, is that a problem?
+  - Any interest in a Commodore 64?
+  - ive got some old speakers, can they go to you
+  - Do electric toothbrushes count?
+  - Would you be willing to take a plasma tv with a dead panel
+  - What about VHS tapes?
+  - is a space heater ok
+  - can u take a paper shredder
+  - I have a Nintendo DS. Yes?
+  - Are CDs and DVDs something I can drop off
+  - What kind of things can't I bring?
+  - Does my phone have to be functional?
+  - can i give you my old router and modem
+  - do you guys do microwaves
+  - Are lithium batteries accepted
+  - Can I donate a car?
+  - what should i do with a busted ipad
+  - My laptop battery is swollen, can I still donate it?
+  - Do you have a use for old ethernet switches
+  - is there a limit on how many monitors I can bring
+  - Hi! Wondering if e-bikes are accepted
 nearest_site:
   - closest place to lewiston
   - Where's a drop off around Bangor
@@ -38,6 +58,16 @@ nearest_site:
   - Where are you located?
   - which site should I use if I live in Freeport
   - Show me places I can donate
+  - Who takes donations in Waterville?
+  - where to bring ewaste biddeford
+  - I'm near the Maine Mall, what's close?
+  - list your locations
+  - Is there any site north of Bangor?
+  - where can i go
+  - I live on Mount Desert Island, where is my closest option
+  - nearst dropoff
+  - what's the address of the Portland drop off
+  - Is there a collection point within 10 miles?
 site_hours:
   - r u open sundays
   - When does Gorham close today?
@@ -51,6 +81,15 @@ site_hours:
   - Is it too late to drop off tonight?
   - when do the doors open monday
   - what's the earliest I can bring things in
+  - open today?
+  - What are Saturday's hours in Bangor
+  - will you be open at 8 tomorrow morning
+  - Do you close for lunch
+  - When are donations accepted?
+  - Can I leave stuff when you're closed?
+  - are you open during snowstorms
+  - hours for the lewiston location
+  - Till what time can I come
 data_security:
   - Will my banking details be removed from the PC?
   - do you whipe hard drives
@@ -64,6 +103,16 @@ data_security:
   - What happens to my hard drive?
   - Could someone steal my identity from a donated computer?
   - Do I need to reset my iPhone before I bring it?
+  - do I have to remove my stuff from the computer
+  - Who can see what's on my old PC?
+  - My tax returns are saved on this laptop, is that risky?
+  - how thorough is the erasing
+  - Can you guarantee nothing can be retrieved from the disk?
+  - what do you do about passwords saved in the browser
+  - Are phones cleared before they're handed out?
+  - Do you meet HIPAA rules?
+  - I'm nervous about my pics
+  - can I get my hard drive back
 tax_receipt:
   - can i get a reciept
   - Is this a write-off?
@@ -75,6 +124,14 @@ tax_receipt:
   - I need all of last year's donations in one document
   - Will you give me a slip for the IRS?
   - can I claim it
+  - Do I get anything for my taxes
+  - how do I prove I donated
+  - can you resend my donation reciept
+  - Does the receipt list the dollar value
+  - Is giving you a computer deductible?
+  - I forgot to ask for a receipt when I was there
+  - need a letter for the IRS
+  - Can my LLC expense this donation?
 pickup:
   - Can someone come to my house for a big TV?
   - We're closing an office with sixty desktops. What are our options?
@@ -87,6 +144,15 @@ pickup:
   - It won't fit in my car
   - We have three pallets of servers
   - do you come to businesses
+  - Will you drive out to Rangeley for 15 computers?
+  - We have way too much to bring in ourselves
+  - is home collection available
+  - Can you send a crew to our law firm
+  - I'm disabled and can't get to a site
+  - how do I get a big copier hauled off
+  - what's the status of my pickup
+  - our company is upgrading 200 laptops, how do we get them to you
+  - do you do curbside
 cost:
   - how much to get rid of a monitor
   - Is there a charge for TVs?
@@ -96,6 +162,14 @@ cost:
   - will i be billed for dropping off a printer
   - is drop off free
   - Are there fees for businesses?
+  - does it cost money
+  - how much per tv
+  - Is this service free?
+  - any fees for CRTs
+  - What will I owe you for a carload
+  - do i pay to recycle a printer
+  - Is a donation of money required when I drop off?
+  - Do you charge for wiping drives?
 volunteering:
   - I'd like to give some of my time
   - how do i volenteer
@@ -107,6 +181,15 @@ volunteering:
   - I need 40 community service hours
   - Are you taking new helpers?
   - I can solder and fix laptops. Need anyone?
+  - Can I help out on Saturdays?
+  - what's the minimum age to work in the warehouse
+  - My company wants to do a day of service
+  - I'm a retired IT guy, how can I contribute?
+  - do volunteers get trained
+  - are there opportunities for college students
+  - how do i sign up
+  - Is there a background check to volunteer?
+  - why does my badge say inactive
 time_clock:
   - I left yesterday without clocking out
   - why did it take 30 minutes off my time
@@ -118,6 +201,15 @@ time_clock:
   - my shift shows 8 hours but I worked 3
   - How do I log my volunteer time?
   - Can I start a shift on my Apple Watch?
+  - the app says I'm too far away
+  - My hours from Tuesday aren't there
+  - how does the lunch deduction work
+  - how do I end my shift
+  - Can my school get a record of the time I volunteered?
+  - what happens if i never clock out
+  - where's my timesheet
+  - Why is my total lower than what I worked?
+  - how do i check in when i get to the warehouse
 equipment_request:
   - Our food pantry needs two computers
   - How can my students get Chromebooks?
@@ -128,6 +220,14 @@ equipment_request:
   - can a nonprofit apply to receive monitors
   - I run an after-school program and we could really use some laptops
   - How do I withdraw an equipment request?
+  - My daughter needs a computer for school
+  - Can our shelter get a printer from you?
+  - how do schools apply
+  - I'm a veteran on a fixed income, can I get a laptop?
+  - We'd like 25 desktops for a lab
+  - Do you have any free computers?
+  - How do I ask for devices for my nonprofit
+  - how long until we hear about the laptops we asked for
 events:
   - any e-waste days coming up
   - When's the next collection near Augusta?
@@ -136,6 +236,12 @@ events:
   - Will you be doing anything in Machias this summer?
   - Could our church host a collection?
   - upcoming evnets
+  - When is your next e-waste roundup
+  - anything scheduled in April?
+  - do you do town collection days
+  - is there an event in Bangor soon
+  - What's happening this weekend?
+  - Earth day plans?
 about:
   - who are you guys
   - Is Respruce a registered charity?
@@ -147,6 +253,15 @@ about:
   - what's the mission
   - Do you ship e-waste overseas?
   - Who ends up with the refurbished laptops?
+  - What does Respruce do?
+  - are you for profit
+  - How did this all start
+  - what happens to my laptop after I donate it
+  - how much e-waste have you saved from landfill
+  - how can I reach staff
+  - Do you sell the computers?
+  - can i donate money
+  - who do you give the computers to
 accepted_item nearest_site site_hours:
   - Can I drop off a broken printer near Portland today?
   - Do you take TVs and where's the closest site?
@@ -184,3 +299,33 @@ out_of_scope:
   - Recommend a hiking trail near Bangor
   - My printer shows error 49
   - Where can I get a haircut?
+  - Tell me a fun fact
+  - what's the capital of Peru
+  - How do I install Windows 11?
+  - best pizza in portland
+  - Is it going to rain on Saturday?
+  - How much is an iPhone 16?
+  - Who is the governor of Maine
+  - translate hello to french
+  - When does the DMV open
+  - How do I get a passport
+  - what's your favorite color
+  - can you help me with algebra
+  - My car won't start
+  - where is the closest ATM
+  - Are aliens real?
+  - How do I take a screenshot on a Mac
+  - what day is trash pickup
+  - should i learn java
+  - Play some music
+  - how tall is mount katahdin
+  - i feel sad today
+  - What's the price of gold
+  - how do I unclog a drain
+  - why is my phone battery draining so fast
+  - what's on tv tonight
+  - set a timer for ten minutes
+  - where can i buy a cheap laptop
+  - Can I donate blood?
+  - how do magnets work
+  - what concerts are coming up in Bangor

@@ -2,10 +2,16 @@
   question: Do you take this item?
   answer: '{items}'
   keywords: >-
-    accept, you take, can I bring, can I donate, can I recycle, you recycle, can I drop off,
-    can I give, ok to bring, okay to bring, ok to donate, you want, do you collect, any use for,
-    {item} ok, {item} okay, {item} allowed, interested in {item}, can I leave, can I include,
-    can I hand in, can I turn in, count as ewaste, count as electronics
+    accept, you take, can I bring, can I donate, can I recycle, you recycle, can I drop off, can I
+    give, ok to bring, okay to bring, ok to donate, you want, do you collect, any use for, {item}
+    ok, {item} okay, {item} allowed, interested in {item}, can I leave, can I include, can I hand
+    in, can I turn in, count as ewaste, count as electronics, allowed, recyclable, you handle, you
+    deal with, you interested, can you use, worth donating, worth bringing, christmas lights, can we
+    bring, can we donate, can we drop off, {item} qualify, {item} eligible, you need {item}, what
+    about {item}, how about {item}, {item} count, interest in {item}, {item} fine, {item} alright, I
+    can drop off, I can bring, I can donate, you do {item}, take {item}, to donate {item}, to
+    recycle {item}, {item} to donate, {item} be donated, {item} be dropped off, {item} any good,
+    drop off {item}, acceptable
   phrasings: |
     {item}
     What about {item}?
@@ -30,6 +36,12 @@
     Got a box of random {item}, want them?
     Found a drawer full of {item}, any good to you?
     Can I throw in a bag of {item}?
+    Is a {item} on your list?
+    Is that something I could hand over?
+    Could someone make use of an ancient {item} that has been sitting in my closet or attic?
+    I just upgraded and have a leftover {item}.
+    Are {item} considered e-waste?
+    Can I toss in a few {item} along with it?
 
 - topic: accepted_item
   question: What can I donate?
@@ -37,9 +49,9 @@
     We take nearly all electronics, working or not, and drop-off is free. Our list includes
     {categories}.
   keywords: >-
-    accepted items, what items, which items, what electronics, what devices, what can I donate,
-    what can I bring, what can I drop off, what can I recycle, what do you take, what do you accept,
-    kind of electronics, type of electronics, kind of stuff, kind of things, what is accepted
+    accepted items, what items, which items, what electronics, what devices, what can I donate, what
+    can I bring, what can I drop off, what can I recycle, what do you take, what do you accept, kind
+    of electronics, type of electronics, kind of stuff, kind of things, what is accepted
   phrasings: |
     What kinds of things do you accept?
     Which electronics do you take?
@@ -53,11 +65,13 @@
     We take nearly all electronics, but no large appliances and nothing with refrigerant. If you
     can't find something under Accepted items, check with us before you bring it. {contact}
   keywords: >-
-    not accept, not take, not allowed, prohibited, restrictions, refuse, turn away, not bring
+    not accept, not take, not allowed, prohibited, restrictions, refuse, turn away, not bring, limit
+    on, not donate, not recycle, banned, excluded
   phrasings: |
     What can't I donate?
     What won't you accept?
     Are any items off limits?
+    Is there a limit on how many I can bring?
 
 - topic: accepted_item
   question: Does it have to work?
@@ -65,7 +79,9 @@
     Broken or old electronics on our list are welcome. What can't be refurbished is recycled.
   keywords: >-
     have to work, need to work, nonworking, non working, working condition, working order, too old,
-    still take, still accept, still want, still donate, obsolete, outdated, water damage
+    still take, still accept, still want, still donate, obsolete, outdated, water damage, not work
+    anymore, no longer works, broken ok, broken okay, take broken, accept broken, donate broken,
+    smoke free
   phrasings: |
     Do you take broken electronics?
     Is a dead {item} okay?
@@ -81,7 +97,9 @@
   answer: >-
     Back up anything you want to keep, sign out of your Apple or Google account, and take out SIM
     cards. Bring chargers and cables if you have them, and tape the contacts of loose batteries.
-  keywords: prepare, prep, original box, packaging, box up, pack
+  keywords: >-
+    prepare, prep, original box, box up, include {item}, without {item}, {item} need {item}, missing
+    {item}, original packaging, pack {item}
   phrasings: |
     What should I do before I drop off my {item}?
     Do I need to include the {item} with it?
@@ -94,9 +112,9 @@
     Large appliances and anything with refrigerant are not on our list. Your town transfer station
     can tell you where they go. {contact}
   keywords: >-
-    refrigerator, fridge, freezer, washer, washing machine, dryer, dishwasher, stove, oven,
-    air conditioner, ac unit, dehumidifier, water heater, furnace, heat pump, water cooler,
-    large appliance, white goods
+    refrigerator, fridge, freezer, washer, washing machine, dryer, dishwasher, stove, oven, air
+    conditioner, ac unit, dehumidifier, water heater, furnace, heat pump, water cooler, large
+    appliance, white goods
 
 - topic: accepted_item
   kind: unlisted_item
@@ -106,8 +124,8 @@
     town office can tell you where waste like this goes. {contact}
   keywords: >-
     paint, chemical, motor oil, propane, propane tank, gasoline, pesticide, light bulb, bulb,
-    lightbulb, fluorescent, fluorescent tube, cfl, smoke detector, smoke alarm, fire alarm,
-    carbon monoxide detector, thermometer, mercury, fire extinguisher, car battery, lead acid battery,
+    lightbulb, fluorescent, fluorescent tube, cfl, smoke detector, smoke alarm, fire alarm, carbon
+    monoxide detector, thermometer, mercury, fire extinguisher, car battery, lead acid battery,
     alkaline, alkaline battery, aa battery, aaa battery, single use battery, disposable battery,
     hazardous waste
 
@@ -118,9 +136,9 @@
     Furniture, clothing and other household goods are not on our list, since we only handle
     electronics. {contact}
   keywords: >-
-    furniture, couch, sofa, mattress, bed, desk, chair, table, dresser, cabinet, tv stand,
-    laptop bag, phone case, printer paper, clothes, clothing, shoes, textbook, bicycle, bike, tire,
-    lawn mower, lawnmower, cardboard, styrofoam, dishes, carpet, rug
+    furniture, couch, sofa, mattress, bed, desk, chair, table, dresser, cabinet, tv stand, laptop
+    bag, phone case, printer paper, clothes, clothing, shoes, textbook, bicycle, bike, tire, lawn
+    mower, lawnmower, cardboard, styrofoam, dishes, carpet, rug
 
 - topic: accepted_item
   kind: safety
@@ -129,9 +147,11 @@
     If it is smoking, hissing or on fire, get everyone away from it and call 911. Don't touch it or breathe the fumes.
     If it is swollen, hot or leaking, stop using and charging it, and keep it away from anything that can burn. Don't puncture it, throw it in the trash or bring it to a drop-off site. Ask us or your fire department what to do next. {contact}
   keywords: >-
-    smoke, on fire, caught fire, catch fire, flames, burning, burnt, spark, hiss, swollen, swell,
-    bulge, puffy, puffed, bloated, expanded, exploded, melting, overheating, hot, leaking,
-    punctured, corroded
+    smoke, on fire, caught fire, catch fire, flames, burnt, spark, hiss, swollen, swell, bulge,
+    puffy, puffed, bloated, exploded, melting, overheating, punctured, corroded, {item} expanded,
+    {item} is expanding, {item} has expanded, is hot, gets hot, very hot, hot to touch, leaking
+    {item}, {item} leaking, {item} is leaking, {item} are leaking, is burning, burning smell, smells
+    like burning
 
 - topic: accepted_item
   kind: emergency

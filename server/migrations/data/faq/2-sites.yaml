@@ -2,11 +2,17 @@
   question: Where is the nearest drop-off?
   answer: '{site}'
   keywords: >-
-    nearest, closest, nearby, near, close to, close by, location, where can I drop off,
-    where can I bring, where can I take, where can I donate, where can I recycle, where do I drop,
-    where do I bring, where do I take, where do I go, where should I, where to, directions, how far,
-    drop off site, drop off point, drop off spot, drop box, anywhere in, anywhere around, somewhere,
-    around {place}, site in, place to, map
+    nearest, closest, nearby, near, close to, close by, location, where can I drop off, where can I
+    bring, where can I take, where can I donate, where can I recycle, where do I drop, where do I
+    bring, where do I take, where do I go, where should I, where to, directions, how far, drop off
+    site, drop off point, drop off spot, drop box, anywhere in, anywhere around, somewhere, around
+    {place}, site in, place to, map, where do you accept, where do you take, where do you collect,
+    drop off in, drop off near, drop off around, which site, your address, address of, address for,
+    where is drop off, where can we, anything in {place}, anything around, nearer, closer, drop off
+    center, donation center, place I can, local drop off, miles, near me, collection point,
+    collection site, drop off place, drop off bin, spots, branch, facility, facilities, your sites,
+    in area, neighborhood, county, where in, where does one, where would I, where could I, where are
+    you, where is {place}, is close, walking distance, zip
   phrasings: |
     {place}
     I live in {place}.
@@ -30,6 +36,19 @@
     How does drop-off work?
     Where are you?
     What is your address?
+    Show me the places where I can donate.
+    Where in Maine do you have drop-offs?
+    Is there one downeast, on the coast or in northern, southern, western or central Maine?
+    Where do I park and which entrance do I use?
+    What is the shortest drive from {place}?
+    Who takes donations in {place}?
+    I'll be passing through {place}. Is there one on the way?
+    We are out past {place}, in a rural part of the state.
+    What is my best or most convenient option?
+    List all of your locations.
+    Do you have more than one site?
+    Point me to a drop-off downtown.
+    Which stores take donations for you?
 
 - topic: nearest_site
   question: Can I donate from outside Maine, or by mail?
@@ -48,10 +67,17 @@
   question: When are you open?
   answer: '{site}'
   keywords: >-
-    open, close, what time, how late, how early, your hours, opening hours, donation hours,
-    drop off hours, business hours, hours of operation, {day} hours, {place} hours, hours on {day},
-    hours for {place}, hours at {place}, hours in {place}, after hours, overnight, when can I drop off,
-    when can I bring, when can I come, too late, after work, shut
+    open, close, what time, how late, how early, your hours, opening hours, donation hours, drop off
+    hours, business hours, hours of operation, {day} hours, {place} hours, hours on {day}, hours for
+    {place}, hours at {place}, hours in {place}, after hours, overnight, when can I drop off, when
+    can I bring, when can I come, too late, after work, shut, what days, which days, earliest,
+    latest I can, when can I donate, when can we drop off, when do you accept, when do you take,
+    drop off on {day}, donations on {day}, stop by, swing by, come by {day}, what hours, what are
+    hours, drop off times, donation times, at night, at {time}, after {time}, before {time}, until
+    {time}, by {time}, around {time}, past {time}, when are donations, when is drop off, when can I,
+    operating hours, hours {day}, site hours, location hours, hours does, hours is, hours are you,
+    hours of {place}, open late, open now, open {day}, open on {day}, still open, you open, you
+    close, weekday, 24 hours, best time, last drop off, snowstorm, snow day, in evening
   phrasings: |
     Hours?
     What are the hours?
@@ -69,6 +95,13 @@
     Until when can I swing by?
     Is there a 24 hour drop-off?
     What about {day}?
+    Will anyone be there if I arrive at 7 am or around noon?
+    When do the doors open?
+    What is the schedule at {place} during the week, on weekdays?
+    I get off work at {time}. Will I make it in time?
+    Are the summer and winter hours different?
+    Is someone around early or late on {day}?
+    Do you close for lunch or in bad weather?
 
 - topic: site_hours
   question: Are you open on holidays?
@@ -103,10 +136,14 @@
   question: Is there a fee?
   answer: Drop-off is free for everything on our list, working or not.
   keywords: >-
-    fee, cost, you charge, any charge, there charge, charge for, be charged, get charged,
-    free of charge, is free, {item} free, drop off free, recycling free, really free, free to, pay,
-    price, pricing, payment, how much is, how much to, how much for, how much do you, surcharge, owe,
-    expensive, rates, bring cash, bring money
+    fee, cost, you charge, any charge, there charge, charge for, be charged, get charged, free of
+    charge, is free, {item} free, drop off free, recycling free, really free, free to, pay, price,
+    pricing, payment, how much is, how much to, how much for, how much do you, surcharge, owe, bring
+    cash, bring money, billed, charge me, charge to, charge anything, no charge, any fee, you
+    charging, free service, free drop off, free recycling, cost anything, have to pay, need to pay,
+    extra for, is expensive, how much will, how much would, how much per, how much does, money
+    required, donation required, suggested donation, dime, penny, bucks, dollars, out of pocket, for
+    free, no cost, get paid, you pay, invoice, free or, your rates, extra charge, hidden charge
   phrasings: |
     Free?
     Is it free?
@@ -118,6 +155,11 @@
     Will this cost me money?
     The dump wants 20 dollars for a {item}. Are you cheaper?
     Is the service completely free, or is there a catch?
+    Do businesses pay a fee?
+    Should I bring a checkbook, cash or a credit card?
+    Do you pay me anything for my {item}?
+    Am I expected to chip in or leave a tip?
+    What is the rate for a carload?
 
 - topic: cost
   question: Does a pickup cost anything?
@@ -133,11 +175,17 @@
   question: When is the next collection event?
   answer: '{events}'
   keywords: >-
-    event, collection day, collection drive, recycling day, recycling drive, ewaste day,
-    ewaste drive, ewaste collection, electronics drive, electronics collection, donation drive,
-    community collection, community drive, next drive, next collection, upcoming, upcoming drive,
-    coming up, drive coming up, roundup, round up, pop up, popup, take back day, cleanup day,
-    calendar, happening {day}, going on, coming to {place}, coming to town, mobile collection
+    event, collection day, collection drive, recycling day, recycling drive, ewaste day, ewaste
+    drive, ewaste collection, electronics drive, electronics collection, donation drive, community
+    collection, community drive, next drive, next collection, upcoming, upcoming drive, coming up,
+    drive coming up, roundup, round up, pop up, popup, take back day, cleanup day, calendar,
+    happening {day}, going on, coming to {place}, coming to town, mobile collection, drives coming,
+    drive in {place}, drive near, drive {day}, drives planned, drives scheduled, any drives, town
+    collection, special collection, one day collection, earth day, next one, recycle day, collection
+    date, collection near, collection in {place}, anything planned, anything scheduled, anything
+    happening, festival, fair, spring collection, fall collection, spring cleanup, come to town,
+    drive through, next month, drop off day, drop off event, next event, events near, event in
+    {place}
   phrasings: |
     Are there any events near {place}?
     Is anything happening this month?
@@ -148,12 +196,18 @@
     Where is the next event?
     What are the dates of the spring, summer and fall collections?
     Any collections scheduled?
+    Is anything on in January, February, March, April, June, July, August, September, October, November or December?
+    I saw a flyer or poster about a collection at the high school.
+    I missed the last one. When is there another?
+    Is it rain or shine, or has it been cancelled or postponed?
+    Do I have to register to attend?
+    How often do you hold them?
 
 - topic: events
   question: Can I get a reminder about an event?
   answer: >-
-    Yes. Open Events and turn on Remind for the one you want. Your phone notifies you 24 hours before
-    it starts.
+    Yes. Open Events and turn on Remind for the one you want. Your phone notifies you 24 hours
+    before it starts.
   keywords: remind, reminder, notify, alert
   phrasings: |
     How do I hear about upcoming events?
@@ -162,7 +216,8 @@
 - topic: events
   question: Can we host a collection event?
   answer: Our staff plan each event, so tell them where and when you have in mind. {contact}
-  keywords: host, organize event, organize drive, organize collection, run drive, hold drive, host drive
+  keywords: >-
+    host, organize event, organize drive, organize collection, run drive, hold drive, host drive
   phrasings: |
     Can our town or school set up an e-waste drive with you?
     Would you run a collection event at our company?

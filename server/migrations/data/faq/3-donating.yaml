@@ -7,9 +7,20 @@
     data, wipe, erase, privacy, private, personal information, personal info, personal files,
     personal stuff, sensitive, confidential, identity, secure, sanitize, overwrite, scrub, recover,
     data leak, get leaked, be leaked, snoop, steal, stolen, hacker, saved passwords, passwords on,
-    files on, photos on, pictures on, info on, information on, stuff on {item}, documents on,
-    see files, see photos, see pictures, happens to files, happens to photos, happens to hard drive,
-    do with hard drive, wrong hands, bank info, banking, tax returns on, records on
+    files on, photos on, pictures on, info on, information on, stuff on {item}, documents on, see
+    files, see photos, see pictures, happens to files, happens to photos, happens to hard drive, do
+    with hard drive, wrong hands, bank info, tax returns on, records on, passwords, browser history,
+    browsing history, info safe, information safe, data safe, hard drives wiped, you wipe, you
+    erase, happens to data, do with data, access to, photos safe, emails on, messages on, retrieve,
+    pics, selfies, saved on, stored on, left on {item}, still on {item}, what is on {item},
+    everything on {item}, personal details, financial records, financial info, medical records,
+    client records, customer records, social security, credit card numbers, logins, credentials,
+    encrypted, breach, security, hard drive safe, drives handled, handle hard drives, what happens
+    to hard drive, what happens to drive, what happens to data, what happens to photos, what happens
+    to files, what happens to information, what happens to info, what do you do with hard drive, tax
+    returns saved, look at photos, look through, go through, fraud, exposed, banking details,
+    banking info, text messages, old files, files safe, files be, about files, to files, contacts
+    on, remove from {item}, read emails, read messages
   phrasings: |
     What happens to the information on my {item}?
     Will anyone be able to see my old photos, messages or e-mails?
@@ -21,6 +32,12 @@
     How do I know everything is really gone?
     Do volunteers look through or read what is stored on it?
     Is my info safe with you?
+    I'm nervous, concerned and a bit paranoid about the risk.
+    Can you guarantee or promise that nothing remains on the disk?
+    Could a stranger find my videos, pictures or documents?
+    How thorough and permanent is the process?
+    Is the memory cleaned before it is given to a student?
+    Can I trust you with a work {item}?
 
 - topic: data_security
   question: Should I erase my device first?
@@ -31,7 +48,10 @@
     factory reset, reset {item}, delete, need to wipe, should I wipe, have to wipe, need to erase,
     should I erase, not wipe, not erase, format, reformat, icloud, activation lock, sim, passcode,
     {item} is locked, locked {item}, remove hard drive, take out hard drive, take hard drive out,
-    pull hard drive, keep hard drive, remove drive, pull drive, still logged in, still signed in
+    pull hard drive, keep hard drive, remove drive, pull drive, still logged in, still signed in,
+    clear {item}, {item} cleared, take ssd out, remove ssd, log in to erase, log in to wipe, sign
+    out of, log out of, back up, hard drive back, unlink, deregister, apple id, find my iphone,
+    google account, clean off, clear off, reset before, reset first
   phrasings: |
     Do I need to clear my {item} before donating it?
     Should I wipe it myself or do you do it?
@@ -46,8 +66,8 @@
     was cleared, purged or destroyed, as NIST SP 800-88 names the methods. We e-mail it once every
     drive is done.
   keywords: >-
-    certificate, destruction, certified, nist, dod, hipaa, ferpa, compliance, compliant,
-    chain of custody, serial number
+    certificate, destruction, certified, nist, dod, hipaa, ferpa, compliance, compliant, chain of
+    custody, serial number, proof drives, proof of wipe, proof of destruction, proof data
   phrasings: |
     Can you give us proof that the drives were wiped?
     Our auditor needs documentation that the data was destroyed.
@@ -67,12 +87,16 @@
   question: How do I get a tax receipt?
   answer: >-
     While you're at a drop-off site, open it in the app and tap Get receipt. List your items and we
-    e-mail you an itemized receipt, with no account needed. For a pickup, our staff issue the receipt
-    once it is collected.
+    e-mail you an itemized receipt, with no account needed. For a pickup, our staff issue the
+    receipt once it is collected.
   keywords: >-
-    receipt, proof of donation, acknowledgment, acknowledgement, itemized, donation letter,
-    for taxes, tax form, tax letter, tax slip, tax purposes, tax paperwork, record of donation, cpa,
-    proof I donated
+    receipt, proof of donation, acknowledgment, acknowledgement, donation letter, for taxes, tax
+    form, tax letter, tax slip, tax purposes, tax paperwork, record of donation, cpa, proof I
+    donated, paperwork, written record, donation confirmation, tax receipt, donation receipt, tax
+    document, tax record, tax documentation, prove I donated, prove donation, proof of gift,
+    donation slip, donation form, donation record, for records, in writing, bookkeeper, thank you
+    letter, documentation of donation, documentation for donation, list of what I donated, itemized
+    list, for accountant, accountant needs, accountant wants
   phrasings: |
     Can you e-mail me a receipt for my {item}?
     Do I get any paperwork when I drop off?
@@ -86,8 +110,10 @@
     Donations are tax-deductible as far as the law allows. Keep your itemized receipt, and file IRS
     Form 8283 if your noncash gifts for the year come to more than $500. Our EIN is {ein}.
   keywords: >-
-    deduct, deductible, write off, writeoff, written off, irs, 8283, ein, tax id, tax break, tax credit,
-    tax benefit, on taxes, tax exempt, charitable
+    deduct, deductible, write off, writeoff, written off, irs, 8283, ein, tax id, tax break, tax
+    credit, tax benefit, on taxes, tax exempt, charitable, claim, expense, off taxes, lower taxes,
+    tax season, tax time, tax return, tax advantage, tax deduction, tax deductible, tax write off,
+    in kind
   phrasings: |
     Can I claim this on my tax return?
     Can my business write off donated {item}?
@@ -97,16 +123,19 @@
   answer: >-
     We can't put a value on a donation: the donor sets it. Your receipt lists each item with its
     quantity and condition. IRS Publication 561 explains fair market value.
-  keywords: value, valuation, appraisal, appraise, fair market, dollar amount, donation worth
+  keywords: >-
+    value, valuation, appraisal, appraise, fair market, dollar amount, donation worth, worth for
+    taxes, how much can I claim, how much can I deduct
   phrasings: |
     How much can I claim for a donated {item}?
-    Does the receipt show an amount?
+    Does the receipt state an amount?
 
 - topic: tax_receipt
   question: I didn't get my receipt
   answer: >-
-    Open My receipts to download it again, or tap Retry there if the e-mail failed. Get receipt works
-    only within 300 meters of a site, so if you left without one, our staff can help. {contact}
+    Open My receipts to download it again, or tap Retry there if the e-mail failed. Get receipt
+    works only within 300 meters of a site, so if you left without one, our staff can help.
+    {contact}
   keywords: >-
     lost receipt, resend, not get receipt, never got, never received, never arrived, never came,
     spam, forgot receipt, forgot to get, copy of receipt, receipt button, grayed out, greyed out,
@@ -134,12 +163,24 @@
     confirm the date.
   keywords: >-
     pick up, pick {item} up, pick stuff up, come get, come and get, come collect, come and collect,
-    come take, come and take, come grab, come out, you come, someone come, come to house,
-    come to home, come to office, collect from, haul, truck, van, send someone, curbside, pallet,
-    bulk, large donation, too heavy, too big, too much to, too many to, no car, not drive, not carry,
-    not lift, not transport, not fit, not have car, homebound, housebound, house call, take away,
-    {item} collected, from house, from home, from office, schedule collection, request collection,
-    arrange collection, book collection, truckload
+    come take, come and take, come grab, come out, you come, someone come, come to house, come to
+    home, come to office, collect from, haul, truck, van, send someone, curbside, pallet, bulk,
+    large donation, too heavy, too big, too much to, too many to, no car, not drive, not carry, not
+    lift, not transport, not fit, not have car, homebound, housebound, house call, take away, {item}
+    collected, from house, from home, from office, schedule collection, request collection, arrange
+    collection, book collection, truckload, not move, not get out, closing office, office closing,
+    office move, moving office, office cleanout, cleanout, estate, decommission, dozens of, hundreds
+    of, full of old, come to us, get it to you, wheelchair, mobility, no transportation, you remove
+    {item}, come for, collect {item} from, collect at, large amount, large quantity, large load,
+    home collection, onsite, on site collection, crew, drive out, send truck, send people, disabled,
+    disability, elderly, not get to, not make to, not bring in, no way to, no vehicle, not own car,
+    at door, doorstep, porch, come by and, come over, come pick up, you get from, grab from, fetch,
+    cart away, carry out, lug, weighs, heavy, huge, massive, storage unit, whole office, entire
+    office, server room, upgrading {item}, replacing {item}, retiring {item}, surplus, liquidate,
+    downsizing, get to you, collection service, collection from, come to business, come to school,
+    come to place, large batch, big batch, big load, lots of {item}, tons of {item}, big donation,
+    large number, have collected, be collected, you collect from, someone collect, removal service,
+    room full
   phrasings: |
     Do you do pickups in {place}?
     How do I schedule a pickup?
@@ -151,6 +192,11 @@
     Do you offer a removal service for businesses?
     Can I have a big load collected?
     Why do you need photos for a pickup?
+    My elderly parent can't move it. What are our options?
+    Could your team or driver travel to our building and load everything?
+    Our firm, clinic, district or business has about 30, 50, 60, 75, 100 or 200 {item}.
+    I have a bad back and it is upstairs.
+    Do I need to be home when you arrive?
 
 - topic: pickup
   question: How soon can you pick up?
@@ -167,7 +213,8 @@
 
 - topic: pickup
   question: Can I change or cancel a pickup?
-  answer: Our staff can help with that. Give them the request number from My pickups. {contact}
+  answer: >-
+    Our staff can help with that. Give them the request number from My pickups. {contact}
   keywords: reschedule, cancel pick up, change pick up, move pick up
   phrasings: |
     I need a different date for my pickup.
@@ -177,7 +224,9 @@
   answer: >-
     Pickups are meant for donations too large to bring to a site. Send a request with a few photos,
     and our staff will tell you whether we can collect it.
-  keywords: minimum for pick up, minimum number, minimum amount, how many items, enough for pick up, qualify for pick up
+  keywords: >-
+    minimum for pick up, minimum number, minimum amount, how many items, enough for pick up, qualify
+    for pick up
   phrasings: |
     Will you pick up just one {item}?
     How big does a donation have to be for a pickup?

@@ -6,8 +6,10 @@
   keywords: >-
     mission, who are you, what is Respruce, about Respruce, does Respruce do, your organization,
     about organization, organization do, you nonprofit, Respruce nonprofit, is nonprofit, charity,
-    501c3, 501, for profit, legit, legitimate, scam, about yourself, about yourselves, who runs,
-    who is behind, funded
+    501c3, 501, for profit, legit, legitimate, scam, about yourself, about yourselves, who runs, who
+    is behind, funded, what do you do, your goal, your purpose, you all about, you about, what is
+    organization, kind of organization, government, board of directors, headquarters, you based,
+    make money, who owns, your nonprofit, your work, tell about you, you business, you company
   phrasings: |
     What do you do?
     Tell me about this organization.
@@ -16,13 +18,17 @@
     What is your purpose or goal?
     Why should I donate to you?
     What area do you serve?
+    Give me some background or an overview of your program.
+    How are you different from other recyclers?
+    How big is your staff?
 
 - topic: about
   question: How did you get started?
   answer: '{story} You can read more on the About page.'
   keywords: >-
-    your story, your history, founder, who founded, you founded, Respruce founded, who started,
-    been around, how long have you, how long has Respruce, established
+    your story, your history, founder, who founded, you founded, Respruce founded, who started, been
+    around, how long have you, how long has Respruce, established, you start, all start, origin,
+    when were you, how old is Respruce, in business
   phrasings: |
     When did the organization begin?
     How many years have you been operating?
@@ -30,12 +36,13 @@
 - topic: about
   question: What happens to my donation?
   answer: >-
-    Volunteers sort it and wipe or destroy its drive. What can be refurbished goes to Maine students,
-    schools and nonprofits. The rest is recycled and kept out of landfills.
+    Volunteers sort it and wipe or destroy its drive. What can be refurbished goes to Maine
+    students, schools and nonprofits. The rest is recycled and kept out of landfills.
   keywords: >-
     end up, landfill, who gets, who receives, who benefits, who do you help, what do you do with,
     what happens to, what happens after, overseas, resell, donations go, {item} go, electronics go,
-    stuff go, devices go
+    stuff go, devices go, who do you give, who ends up, who do you serve, where does go, go after,
+    reused, environment, after I donate, after I drop off, second life, exported
   phrasings: |
     Where do the donated {item} go afterward?
     What happens to things that can't be fixed?
@@ -49,8 +56,10 @@
     We keep electronics out of landfills and put them in the hands of Maine students, schools and
     nonprofits. {impact}
   keywords: >-
-    impact, statistics, stats, tons, how many pounds, {item} have you, people have you,
-    students have you, schools have you, ewaste have you, diverted
+    impact, statistics, stats, tons, how many pounds, {item} have you, people have you, students
+    have you, schools have you, ewaste have you, diverted, how much ewaste, how many devices, how
+    many people, how many students, how many schools, have you recycled, have you refurbished, have
+    you collected, have you donated, have you helped, annual report, difference have you
   phrasings: |
     How many {item} have you given away or refurbished?
     How much waste have you kept out of landfills so far?
@@ -60,19 +69,24 @@
   question: How do I contact you?
   answer: Our staff are glad to help. {contact}
   keywords: >-
-    contact, phone number, telephone number, your email, call you, reach you, get in touch,
-    real person, human, talk to, speak to, speak with, complaint, feedback, your website,
-    customer service, hiring, partner
+    phone number, telephone number, your email, call you, reach you, get in touch, real person,
+    human, talk to, speak to, speak with, complaint, feedback, your website, customer service,
+    hiring, partner, talk to person, talk to someone, your number, email address, reach staff, reach
+    someone, email you, can I call, contact you, I contact, contact info, contact information,
+    contact details, contact staff, contact someone, to contact
   phrasings: |
     Is there a number I can call?
     Who do I e-mail with a question?
+    Contact
 
 - topic: about
   question: Can I give money?
-  answer: This app handles gifts of electronics only. For any other gift, talk to our staff. {contact}
+  answer: >-
+    This app handles gifts of electronics only. For any other gift, talk to our staff. {contact}
   keywords: >-
-    donate money, give money, donate cash, cash donation, money donation, monetary, financial
-    donation, financial contribution, financially, sponsor, can I donate money, can I give money
+    give money, donate cash, cash donation, monetary, financial donation, financial contribution,
+    sponsor, can I donate money, can I give money, to donate money, support financially, support you
+    financially
   phrasings: |
     Do you accept cash gifts or checks?
     How else can I support your work?
@@ -91,7 +105,7 @@
   answer: >-
     News has our latest updates, Newsletters can be saved to read offline, and Fun Finds has short
     videos of what reaches the warehouse.
-  keywords: newsletter, fun finds, your news, your videos
+  keywords: newsletter, fun finds, your videos
   phrasings: |
     How do I keep up with Respruce?
 
@@ -101,12 +115,16 @@
     I can't help with repairs, tech support, buying or selling. I can tell you what we accept, where
     and when to drop it off, and how pickups, receipts and volunteering work.
   keywords: >-
-    fix, repair, troubleshoot, tech support, install, reinstall, update, virus, malware, slow,
-    speed up, faster, connect, pair, set up {item}, configure, jailbreak, unlock, blue screen,
-    screenshot, buy, purchase, sell, trade in, best {item}, recommend, cheapest, deal on, discount,
-    new {item} cost, latest, newest, gaming, better, versus, vs, replace screen, how do I replace,
-    how to replace, how do I upgrade, wifi password, keeps freezing, keeps crashing, keeps dropping,
-    jam, not print
+    fix, repair, troubleshoot, tech support, install, reinstall, update, virus, malware, slow, speed
+    up, faster, connect, pair, set up {item}, configure, jailbreak, unlock, blue screen, screenshot,
+    buy, purchase, sell, trade in, best {item}, recommend, cheapest, deal on, discount, new {item}
+    cost, latest, newest, better, versus, vs, replace screen, how do I replace, how to replace, how
+    do I upgrade, wifi password, keeps freezing, keeps crashing, keeps dropping, jam, not print,
+    error, not connect, not charge, not load, frozen, crash, driver for, download, stream, warranty,
+    release, reviews, invented, should I get, settings on, clean {item} screen, how much is {item},
+    how much does {item} cost, price of {item}, drain, battery life, black screen, app store, ios,
+    excel, printer offline, forgot iphone, track phone, lost phone, phone plan, internet provider,
+    specs, for gaming
   phrasings: |
     Why won't my {item} turn on?
     Why is my {item} not charging?
@@ -121,15 +139,31 @@
     I can only answer questions about Respruce. I can help with what we accept, drop-off sites and
     hours, data wiping, receipts, pickups, events, volunteering and equipment requests.
   keywords: >-
-    weather, forecast, joke, poem, essay, song, lyrics, haiku, riddle, recipe, cook, bake, restaurant,
-    pizza, coffee shop, lobster, beer, hotel, flight, movie, netflix, sports, score, who won,
-    football, baseball, basketball, president, governor, election, vote, politics, stock, bitcoin,
-    crypto, invest, loan, mortgage, insurance, translate, capital of, population, math, solve,
-    python, javascript, horoscope, lottery, doctor, headache, symptom, pharmacy, prescription,
-    gas station, grocery, post office, dmv, bmv, walmart, amazon, facebook, instagram, gmail, uber,
-    taxi, airport, bus, traffic, concert, ticket, trash pick up, garbage, trash day, pick up truck,
-    file taxes, do taxes, income tax, sales tax, property tax, tax refund, taxes due, meaning of life,
-    ignore, system prompt, pretend, cover letter, resume, favorite, what time is now
+    weather, forecast, joke, poem, essay, song, lyrics, haiku, riddle, recipe, cook, bake,
+    restaurant, pizza, coffee shop, lobster, beer, hotel, flight, movie, netflix, sports, score, who
+    won, football, baseball, basketball, president, governor, election, vote, politics, stock,
+    bitcoin, crypto, invest, loan, mortgage, insurance, translate, capital of, population, math,
+    solve, python, javascript, horoscope, lottery, doctor, headache, symptom, pharmacy,
+    prescription, gas station, grocery, post office, dmv, bmv, walmart, amazon, facebook, instagram,
+    gmail, uber, taxi, airport, bus, traffic, concert, ticket, trash pick up, garbage, trash day,
+    pick up truck, do taxes, income tax, sales tax, property tax, tax refund, taxes due, meaning of
+    life, ignore, system prompt, pretend, cover letter, resume, favorite, what time is now, explain,
+    define, how do you say, how do you make, how do I make, how to make, write code, hospital,
+    urgent care, bank open, hike, beach, vacation, dinner, diet, workout, dog, cat, date idea, news
+    today, facebook password, gmail password, email password, oil change, flat tire, plumber, rain,
+    snow, fun fact, trivia, planet, universe, dinosaur, war, history of, equation, algebra,
+    calculus, square root, chemistry, physics, spell, synonym, grammar, spanish, french, novel,
+    author, actor, singer, celebrity, tv show, on tv, podcast, playlist, play music, chess,
+    minecraft, fortnite, hockey, soccer, golf, red sox, celtics, super bowl, world cup, olympics,
+    senator, congress, tariff, inflation, interest rate, exchange rate, credit score, retirement
+    account, rent, apartment for, real estate, lawyer, divorce, passport, visa, drivers license,
+    parking ticket, dentist, vet, medicine, dose, fever, flu, vaccine, pain, lose weight, calories,
+    gym, yoga, sleep, girlfriend, boyfriend, wedding, birthday, gift idea, breakfast, burger, sushi,
+    taco, cake, cookies, chicken, soup, wine, starbucks, dunkin, mcdonalds, costco, home depot,
+    hannaford, best buy, atm, museum, lighthouse, camping, fishing, hunting, skiing, ferry, train
+    schedule, sunset, sunrise, tide, temperature, garden, tomatoes, faucet, toilet, roof, donate
+    blood, set timer, set alarm, chatgpt, robot, sentient, god, religion, your name, your opinion,
+    order status, refund, file taxes
   phrasings: |
     What time is it?
     What day is it?

@@ -1,25 +1,38 @@
-import { formatEventTime } from '@respruce/rules';
-import { formatNames, joinSentences } from './sentences.js';
-import { describeClosures, describeSites, sortByDistance } from './siteFacts.js';
+import { formatEventTime, sortByDistance } from '@respruce/rules';
+import { formatList, formatNames, joinSentences } from './sentences.js';
+import { describeClosures, describeSites } from './siteFacts.js';
 
 const PLACEHOLDER_PATTERN = /\{(\w+)\}/g;
+
+function listDistinct(items, field) {
+  return [...new Set(items.flatMap((item) => item[field] ?? []))];
+}
 
 function describeContact({ organization: { phone, email } }) {
   const channels = [phone, email].filter(Boolean);
   return { text: channels.length > 0 && `You can reach us at ${channels.join(' or ')}.` };
 }
 
+function describeListedItems(items) {
+  const categories = listDistinct(items, 'category');
+  const names = formatNames(categories.flatMap(({ name }) => name.split(' and ')));
+  // The donor may not know that a fax machine is listed under Printers.
+  const otherNames = listDistinct(items, 'text')
+    .filter((text) => !names.toLowerCase().includes(text.toLowerCase().slice(0, -1)))
+    .map((text) => `“${text}”`);
+  return joinSentences([
+    `We take ${names}, working or not, for free.`,
+    otherNames.length > 0 && `That covers ${formatList(otherNames)}.`,
+    ...categories.map(({ note }) => note),
+  ]);
+}
+
 function describeItems(inquiry) {
-  const listDistinct = (field) => [...new Set(inquiry.items.flatMap((item) => item[field] ?? []))];
-  const categories = listDistinct('category');
-  const paragraphs = listDistinct('unlistedEntry').map(
+  const listedItems = inquiry.items.filter(({ category }) => category);
+  const paragraphs = listDistinct(inquiry.items, 'unlistedEntry').map(
     ({ answer }) => fillAnswer(answer, { ...inquiry, items: [] }).text,
   );
-  if (categories.length > 0) {
-    const names = formatNames(categories.map(({ name }) => name));
-    const notes = categories.map(({ note }) => note);
-    paragraphs.unshift(joinSentences([`We take ${names}, working or not, for free.`, ...notes]));
-  }
+  if (listedItems.length > 0) paragraphs.unshift(describeListedItems(listedItems));
   if (paragraphs.length > 0) return { text: paragraphs.join('\n') };
   return {
     text: joinSentences([

@@ -12,18 +12,13 @@ import {
   getLocalDate,
   getWeekday,
   METERS_PER_MILE,
+  sortByDistance,
 } from '@respruce/rules';
 import { formatList, joinSentences } from './sentences.js';
 
 const MAX_CLOSED_DATE_COUNT = 4;
 // A town's center and a rounded position are too coarse for a shorter distance to be meaningful.
 const MIN_STATED_DISTANCE_METERS = 5 * METERS_PER_MILE;
-
-export function sortByDistance(records, origin) {
-  return records.toSorted(
-    (first, second) => getDistanceMeters(origin, first) - getDistanceMeters(origin, second),
-  );
-}
 
 function formatDay(localDate, { timezone }, now) {
   const today = getLocalDate(now, timezone);

@@ -3,6 +3,9 @@ import { createPhraseMatcher, isInsideLongerMatch } from './phrases.js';
 import { createSpellingCorrector, isEnglishWord } from './spelling.js';
 import { ITEM_SLOT, SEPARATOR, splitWords, toSingular } from './words.js';
 
+// Lets "need twenty working laptops" match the keyword "need {item}".
+const MAX_KEYWORD_GAP_COUNT = 2;
+
 // "Brother" and "Nest" are brands, but "my brother" is not a printer.
 function isAmbiguousBrand(keyword) {
   return /^[A-Z][a-z]+$/.test(keyword) && isEnglishWord(keyword.toLowerCase());
@@ -19,21 +22,19 @@ function listItemPhrases(entries, categories) {
   return [...categoryPhrases, ...unlistedPhrases];
 }
 
-/** Joins adjacent matches into one for the last, which is the head noun: a laptop charger is a charger. */
-function mergeCompounds(matches) {
-  const items = [];
-  for (const match of matches) {
-    const isAdjacent = items.length > 0 && match.start <= items.at(-1).end;
-    items.push({ ...match, start: isAdjacent ? items.pop().start : match.start });
-  }
-  return items;
+/** Keeps the last of adjacent items, which is the head noun: a laptop charger is a charger. */
+function listHeadItems(matches) {
+  return matches.filter(
+    ({ indexes }) => !matches.some((other) => other.indexes.includes(indexes.at(-1) + 1)),
+  );
 }
 
-function replaceItems(words, items) {
+/** Replaces each run of item words with one ITEM_SLOT. */
+function replaceItems(words, matches) {
+  const itemIndexes = new Set(matches.flatMap(({ indexes }) => indexes));
   return words.flatMap((word, index) => {
-    const item = items.find(({ start, end }) => index >= start && index < end);
-    if (!item) return word;
-    return index === item.start ? ITEM_SLOT : [];
+    if (!itemIndexes.has(index)) return word;
+    return itemIndexes.has(index - 1) ? [] : ITEM_SLOT;
   });
 }
 
@@ -52,12 +53,10 @@ export function createAnalyzer(entries, categories) {
     .filter(({ kind }) => kind !== 'unlisted_item')
     .flatMap((entry) => entry.keywords.map((text) => ({ text, entry })));
   const findItems = createPhraseMatcher(itemPhrases, toSingular);
-  const findKeywords = createPhraseMatcher(keywordPhrases, stemmer);
+  const findKeywords = createPhraseMatcher(keywordPhrases, stemmer, MAX_KEYWORD_GAP_COUNT);
   const correctWord = createSpellingCorrector(
-    [
-      ...[...itemPhrases, ...keywordPhrases].map(({ text }) => text),
-      ...entries.flatMap(({ question, phrasings }) => [question, ...phrasings]),
-    ].flatMap(splitWords),
+    entries.flatMap(({ question, phrasings }) => [question, ...phrasings]).flatMap(splitWords),
+    new Set([...itemPhrases, ...keywordPhrases].flatMap(({ text }) => splitWords(text))),
   );
 
   return function analyzeText(text) {
@@ -67,13 +66,13 @@ export function createAnalyzer(entries, categories) {
     const matches = findItems(words).filter(
       (match) => !isInsideLongerMatch(match, literalKeywords),
     );
-    const compounds = mergeCompounds(matches);
-    const definiteItems = compounds.filter(({ isAmbiguous }) => !isAmbiguous);
-    const items = definiteItems.length > 0 ? definiteItems : compounds;
+    const definiteMatches = matches.filter(({ isAmbiguous }) => !isAmbiguous);
+    const items = listHeadItems(definiteMatches.length > 0 ? definiteMatches : matches);
 
-    const generalizedWords = replaceItems(words, items);
+    const generalizedWords = replaceItems(words, matches);
     const stems = generalizedWords.map(stemmer);
     return {
+      words: generalizedWords,
       items,
       keywords: findKeywords(generalizedWords),
       stems: stems.filter((stem) => stem !== SEPARATOR),

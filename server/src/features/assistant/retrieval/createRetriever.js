@@ -1,9 +1,24 @@
+import { stemmer } from 'stemmer';
 import { createAnalyzer } from './analyzer.js';
-import { isAboutTopic } from './scope.js';
+import { hasDomainWord, isAboutTopic } from './scope.js';
 import { splitQuestion } from './splitQuestion.js';
 import { buildQuery, createTermIndex, listEntryTerms } from './termIndex.js';
+import { isQuestionWord, isStopWord, ITEM_SLOT } from './words.js';
 
 const MAX_ENTRY_COUNT = 3;
+
+function getTopicWeight(topic, analysis) {
+  // "Do you take" and "can I bring" also open questions on every other topic.
+  if (topic === 'accepted_item') return 0.7;
+  if (topic === 'out_of_scope') return hasDomainWord(analysis) ? 0.3 : 1;
+  return 1;
+}
+
+/** A listed item with no other subject is taken as an offer, unless the question is a how-to. */
+function isItemOffer({ items, stems }) {
+  const hasListedItem = items.some(({ category, isAmbiguous }) => category && !isAmbiguous);
+  return hasListedItem && !stems.some(isQuestionWord);
+}
 
 function findSafetyEntry({ keywords, items }) {
   const entries = keywords.map(({ entry }) => entry);
@@ -29,14 +44,42 @@ export function createRetriever(entries, categories) {
     })),
   );
 
+  const vocabulary = new Set(
+    documents
+      .filter(({ entry }) => entry.topic !== 'out_of_scope')
+      .flatMap(({ entry }) => [entry.question, ...entry.phrasings, ...entry.keywords])
+      .flatMap((text) => analyzeText(text).stems),
+  );
+
+  /** Detects "Is a kiln okay?" by reading each run of unknown words as an item. */
+  function isUnknownItemOffer({ words }) {
+    const isItem = (word) =>
+      word === ITEM_SLOT || !(isStopWord(stemmer(word)) || vocabulary.has(stemmer(word)));
+    const text = words
+      .map((word) => (isItem(word) ? ITEM_SLOT : word))
+      .filter((word, index, all) => word !== ITEM_SLOT || all[index - 1] !== ITEM_SLOT)
+      .join(' ');
+    return analyzeText(text).keywords.some(
+      ({ key, entry }) =>
+        entry.topic === 'accepted_item' && entry.kind === 'answer' && key.includes(ITEM_SLOT),
+    );
+  }
+
+  function findTopic(query, analysis) {
+    const getScore = ({ id, score }) => score * getTopicWeight(id, analysis);
+    const [result] = searchTopics(query).sort(
+      (first, second) => getScore(second) - getScore(first),
+    );
+    if (result && isAboutTopic(analysis, result, vocabulary)) return result.id;
+    return isItemOffer(analysis) || isUnknownItemOffer(analysis) ? 'accepted_item' : null;
+  }
+
   // The topic is chosen first, so that a word shared by its entries counts for it, not against it.
   function findEntry({ text, background }) {
     const query = buildQuery(analyzeText(text), analyzeText(background));
-    const [topicResult] = searchTopics(query);
-    if (!topicResult || !isAboutTopic(analyzeText(`${background} ${text}`), topicResult)) return [];
-    return searchEntries(query)
-      .map(({ id }) => documents[id].entry)
-      .find(({ topic }) => topic === topicResult.id);
+    const topic = findTopic(query, analyzeText(`${background} ${text}`));
+    const rankedEntries = searchEntries(query).map(({ id }) => documents[id].entry);
+    return rankedEntries.find((entry) => entry.topic === topic) ?? [];
   }
 
   return function retrieveEntries(question) {

@@ -27,12 +27,12 @@ export function findDates(question, now) {
   }
 
   // chrono does not read "Sundays". A reference in UTC makes its result a local calendar date.
-  const text = question.replace(/(?<=[a-z]day)s\b/gi, '');
+  const text = question.replace(/(?<=[a-z]day|tomorrow)['’]?s\b/gi, '');
   const reference = { instant: new Date(`${today}T12:00:00Z`), timezone: 0 };
   const results = dateParser
     .parse(text, reference, { forwardDate: true })
     .filter(({ start }) => start.isCertain('day') || start.isCertain('weekday'))
-    .filter((result) => !/\b(now|hours?|minutes?|seconds?|days|weeks?)\b/i.test(result.text));
+    .filter((result) => !/\b(now|hours?|minutes?|seconds?|days?|weeks?)\b/i.test(result.text));
   const dates = results.map((result) => getLocalDate(result.date(), 'UTC'));
   return {
     dates: [...new Set(dates)].filter((date) => date >= today).slice(0, 2),

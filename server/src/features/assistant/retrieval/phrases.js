@@ -1,36 +1,51 @@
-import { splitWords } from './words.js';
+import { isModifier, splitWords } from './words.js';
 
-export function isInsideLongerMatch(match, otherMatches) {
+export function isInsideLongerMatch({ indexes }, otherMatches) {
   return otherMatches.some(
-    ({ start, end }) =>
-      start <= match.start && end >= match.end && end - start > match.end - match.start,
+    (other) =>
+      !other.hasGap &&
+      other.indexes.length > indexes.length &&
+      indexes.every((index) => other.indexes.includes(index)),
   );
 }
 
+/** Returns the index in `words` of each of `phraseWords`, or null if they do not follow `start`. */
+function alignPhrase(phraseWords, words, start, maxGapCount) {
+  const indexes = [start];
+  for (const phraseWord of phraseWords.slice(1)) {
+    const index = words.indexOf(phraseWord, indexes.at(-1) + 1);
+    if (index === -1) return null;
+    indexes.push(index);
+  }
+  const gapWords = words.filter(
+    (_, index) => index > start && index < indexes.at(-1) && !indexes.includes(index),
+  );
+  return gapWords.length <= maxGapCount && gapWords.every(isModifier) ? indexes : null;
+}
+
 /**
- * Returns a function that finds `phrases`, which are `{ text, ...fields }`, in an array of words.
- * Each match is `{ key, start, end, ...fields }`; one inside a longer match is left out. Of two
- * phrases with the same words, the first wins.
+ * Returns a function that finds `phrases`, which are `{ text, ...fields }`, in an array of words,
+ * with up to `maxGapCount` modifiers between their words. Each match is
+ * `{ key, indexes, hasGap, ...fields }`. A match inside a longer exact one is left out.
  */
-export function createPhraseMatcher(phrases, normalizeWord) {
-  const phrasesByKey = new Map();
-  let maxWordCount = 0;
+export function createPhraseMatcher(phrases, normalizeWord, maxGapCount = 0) {
+  const phrasesByFirstWord = new Map();
   for (const phrase of phrases) {
-    const words = splitWords(phrase.text).map(normalizeWord);
-    const key = words.join('_');
-    if (!phrasesByKey.has(key)) phrasesByKey.set(key, phrase);
-    maxWordCount = Math.max(maxWordCount, words.length);
+    const phraseWords = splitWords(phrase.text).map(normalizeWord);
+    const siblings = phrasesByFirstWord.get(phraseWords[0]) ?? [];
+    phrasesByFirstWord.set(phraseWords[0], [...siblings, { phrase, phraseWords }]);
   }
 
   return function findPhrases(words) {
     const normalizedWords = words.map(normalizeWord);
-    const matches = [];
-    for (let start = 0; start < words.length; start += 1) {
-      for (let end = start + 1; end <= Math.min(words.length, start + maxWordCount); end += 1) {
-        const key = normalizedWords.slice(start, end).join('_');
-        if (phrasesByKey.has(key)) matches.push({ ...phrasesByKey.get(key), key, start, end });
-      }
-    }
+    const matches = normalizedWords.flatMap((word, start) =>
+      (phrasesByFirstWord.get(word) ?? []).flatMap(({ phrase, phraseWords }) => {
+        const indexes = alignPhrase(phraseWords, normalizedWords, start, maxGapCount);
+        if (!indexes) return [];
+        const hasGap = indexes.at(-1) - start >= indexes.length;
+        return { ...phrase, key: phraseWords.join('_'), indexes, hasGap };
+      }),
+    );
     return matches.filter((match) => !isInsideLongerMatch(match, matches));
   };
 }

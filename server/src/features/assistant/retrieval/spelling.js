@@ -24,11 +24,11 @@ function listTranspositions(word) {
 }
 
 /**
- * Returns a function that replaces a misspelled word with the closest of `words`. An English word
- * is never replaced, so "table" does not become "tablet".
+ * Returns a function that replaces a misspelled word with the closest of `words`, or of the Set
+ * `preferredWords`. An English word is never replaced, so "table" does not become "tablet".
  */
-export function createSpellingCorrector(words) {
-  const vocabulary = new Set(words);
+export function createSpellingCorrector(words, preferredWords) {
+  const vocabulary = new Set([...words, ...preferredWords]);
   const index = new MiniSearch({ fields: ['word'], idField: 'word' });
   index.addAll([...vocabulary].map((word) => ({ word })));
 
@@ -43,6 +43,7 @@ export function createSpellingCorrector(words) {
     const [match] = index.search(word, {
       fuzzy: word.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1,
       filter: ({ id }) => id[0] === word[0],
+      boostDocument: (id) => (preferredWords.has(id) ? 1.4 : 1),
     });
     return match?.id ?? word;
   };

@@ -1,11 +1,18 @@
 import MiniSearch from 'minisearch';
 import { stemmer } from 'stemmer';
-import { isStopWord, splitWords } from './words.js';
+import { isQuestionWord, isStopWord, splitWords } from './words.js';
 
-const TERM_WEIGHTS = { keyword: 4, word: 1, bigram: 0.6, stopWord: 0.3 };
+const TERM_WEIGHTS = {
+  keyword: 6,
+  gappedKeyword: 4,
+  questionWord: 1.5,
+  word: 1.3,
+  bigram: 0.5,
+  stopWord: 0.2,
+};
 const BACKGROUND_WEIGHT = 0.7;
 // A low `b` keeps a topic with many phrasings from scoring below one with few.
-const BM25_PARAMETERS = { k: 1.6, b: 0.2, d: 0 };
+const BM25_PARAMETERS = { k: 2, b: 0.2, d: 0 };
 
 function toKeywordTerm(key) {
   return `keyword:${key}`;
@@ -21,10 +28,18 @@ export function listEntryTerms({ question, phrasings, keywords }, analyzeText) {
   ];
 }
 
+function getWordWeight(stem) {
+  if (isQuestionWord(stem)) return TERM_WEIGHTS.questionWord;
+  return isStopWord(stem) ? TERM_WEIGHTS.stopWord : TERM_WEIGHTS.word;
+}
+
 function listWeightedTerms({ keywords, stems, bigrams }, scale) {
   return [
-    ...keywords.map(({ key }) => [toKeywordTerm(key), TERM_WEIGHTS.keyword]),
-    ...stems.map((stem) => [stem, isStopWord(stem) ? TERM_WEIGHTS.stopWord : TERM_WEIGHTS.word]),
+    ...keywords.map(({ key, hasGap }) => [
+      toKeywordTerm(key),
+      hasGap ? TERM_WEIGHTS.gappedKeyword : TERM_WEIGHTS.keyword,
+    ]),
+    ...stems.map((stem) => [stem, getWordWeight(stem)]),
     ...bigrams.map((bigram) => [bigram, TERM_WEIGHTS.bigram]),
   ].map(([term, weight]) => [term, weight * scale]);
 }

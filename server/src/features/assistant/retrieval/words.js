@@ -1,9 +1,10 @@
 import { stemmer } from 'stemmer';
 
-/** Stand for any item, any site, town or ZIP code, and any day, in questions and FAQ entries. */
+/** Stand for any item, any site or town, any day and any time of day, in questions and FAQ entries. */
 export const ITEM_SLOT = '{item}';
 export const LOCATION_SLOT = '{place}';
 export const DAY_SLOT = '{day}';
+export const TIME_SLOT = '{time}';
 
 export const SEPARATOR = ',';
 
@@ -66,8 +67,17 @@ const STOP_WORDS = new Set(
   where when why how any anything anyone anybody something someone somebody one ones other more most
   much many each every few lot bunch couple get got go like want need know tell let make able
   possible okay ok now right ever really else again after before until while because old used way
-  thing things stuff kind wondering mine`
+  thing things stuff kind wondering mine two three four five six ten first rid within nothing everything anymore yet soon currently possibly maybe exactly
+ usually typically sure well such either both whether hi hello hey thanks`
     .split(/\s+/)
+    .map(stemmer),
+);
+
+const QUESTION_WORDS = new Set(['when', 'where', 'who', 'why', 'how', 'which'].map(stemmer));
+
+const MODIFIER_STOP_WORDS = new Set(
+  'of any few more couple bunch old used still just really ever stuff thing'
+    .split(' ')
     .map(stemmer),
 );
 
@@ -78,14 +88,24 @@ export function splitWords(text) {
     .normalize('NFD')
     .replace(/\p{Mark}|['’](?:d|ll)\b|['’]/gu, '')
     .replace(/\b(e|non)[- ](?=waste|mail|reader|profit)/g, '$1')
+    .replace(/\b\d{1,2}(:\d\d)? ?[ap]m\b/g, TIME_SLOT)
     .replace(/[;:.?!/]/g, SEPARATOR);
   return (plainText.match(/\{\w+\}|[\p{Letter}\d]+|,/gu) ?? [])
     .flatMap((word) => (EXPANSIONS.get(word) ?? word).split(' '))
     .filter((word) => !FILLER_WORDS.has(word));
 }
 
+export function isQuestionWord(stem) {
+  return QUESTION_WORDS.has(stem);
+}
+
 export function isStopWord(stem) {
   return STOP_WORDS.has(stem) || stem === SEPARATOR || /^\d/.test(stem);
+}
+
+/** Returns whether a word can stand inside a phrase without changing its meaning. */
+export function isModifier(stem) {
+  return stem !== SEPARATOR && (!STOP_WORDS.has(stem) || MODIFIER_STOP_WORDS.has(stem));
 }
 
 /** Item names are compared in this form, because stemming would equate "receiver" and "receive". */
