@@ -11,7 +11,9 @@
     about {item}, how about {item}, {item} count, interest in {item}, {item} fine, {item} alright, I
     can drop off, I can bring, I can donate, you do {item}, take {item}, to donate {item}, to
     recycle {item}, {item} to donate, {item} be donated, {item} be dropped off, {item} any good,
-    drop off {item}, acceptable
+    drop off {item}, acceptable, what do I do with {item}, what to do with {item}, get rid of
+    {item}, dispose of {item}, go to you, go in bin, considered electronics, point bringing, you
+    reject
   phrasings: |
     {item}
     What about {item}?
@@ -42,6 +44,20 @@
     I just upgraded and have a leftover {item}.
     Are {item} considered e-waste?
     Can I toss in a few {item} along with it?
+    Cleaning out my grandfather's house and found a {item} and a {item}. Worth anything to you?
+    I have an unopened {item}, still new in the box.
+    Is a really big, heavy, old {item} from the 80s or 90s acceptable?
+    Does the brand, model or size matter?
+    Not sure if this counts, but I have a {item}.
+    Would a {item} be welcome, or should it go in the trash?
+    Can {item} go in with the rest of the donation?
+    Do you take power tools, exercise equipment, medical devices or electric toys?
+    Do you take lamps, fans, heaters or anything with a plug?
+    Do you take CDs, DVDs, VHS tapes, cassettes, manuals or software?
+    Can I recycle a scooter, e-bike, vape or solar panel with you?
+    Hate to throw out a perfectly good {item}.
+    It is a Sony, Samsung, Apple, LG, Nintendo, Panasonic, Microsoft or Logitech gadget.
+    Does an electric machine, gizmo or battery-powered toy count?
 
 - topic: accepted_item
   question: What can I donate?
@@ -79,9 +95,8 @@
     Broken or old electronics on our list are welcome. What can't be refurbished is recycled.
   keywords: >-
     have to work, need to work, nonworking, non working, working condition, working order, too old,
-    still take, still accept, still want, still donate, obsolete, outdated, water damage, not work
-    anymore, no longer works, broken ok, broken okay, take broken, accept broken, donate broken,
-    smoke free
+    still want, obsolete, outdated, water damage, not work anymore, no longer works, broken ok,
+    broken okay, take broken, accept broken, donate broken, smoke free
   phrasings: |
     Do you take broken electronics?
     Is a dead {item} okay?
@@ -91,6 +106,10 @@
     Is a smashed or damaged {item} fine?
     It is missing parts, does that matter?
     Is a vintage {item} from 20 years ago any use?
+    I spilled coffee on my {item} and it's fried. Would you still take it?
+    The hinge is busted, some keys are gone and it won't hold a charge.
+    Does it need to be functional or power on?
+    Do you want a {item} that is only good for parts?
 
 - topic: accepted_item
   question: How should I prepare my donation?
@@ -114,7 +133,7 @@
   keywords: >-
     refrigerator, fridge, freezer, washer, washing machine, dryer, dishwasher, stove, oven, air
     conditioner, ac unit, dehumidifier, water heater, furnace, heat pump, water cooler, large
-    appliance, white goods
+    appliance
 
 - topic: accepted_item
   kind: unlisted_item
@@ -142,18 +161,26 @@
 
 - topic: accepted_item
   kind: safety
-  question: A battery is smoking, hot, swollen or leaking
+  question: A battery is swollen, hot or leaking
   answer: |-
-    If it is smoking, hissing or on fire, get everyone away from it and call 911. Don't touch it or breathe the fumes.
-    If it is swollen, hot or leaking, stop using and charging it, and keep it away from anything that can burn. Don't puncture it, throw it in the trash or bring it to a drop-off site. Ask us or your fire department what to do next. {contact}
+    Stop using and charging it, and keep it away from anything that can burn. Don't puncture it, throw it in the trash or bring it to a drop-off site. If it smokes or hisses, get away and call 911.
+    Ask us or your fire department what to do next. {contact}
   keywords: >-
-    smoke, on fire, caught fire, catch fire, flames, burnt, spark, hiss, swollen, swell, bulge,
-    puffy, puffed, bloated, exploded, melting, overheating, punctured, corroded, {item} expanded,
-    {item} is expanding, {item} has expanded, is hot, gets hot, very hot, hot to touch, leaking
-    {item}, {item} leaking, {item} is leaking, {item} are leaking, is burning, burning smell, smells
-    like burning
+    swollen, swell, bulge, puffy, puffed, bloated, overheating, punctured, corroded, {item}
+    expanded, {item} is expanding, {item} has expanded, is hot, gets hot, very hot, hot to touch,
+    leaking {item}, {item} leaking, {item} is leaking, {item} are leaking
 
-- topic: accepted_item
+- topic: out_of_scope
+  kind: safety
+  question: A battery or device is smoking or on fire
+  answer: >-
+    Get everyone away from it and call 911 now. Don't touch it, breathe the fumes or bring it to a
+    drop-off site. A lithium battery can catch fire again after it seems to be out.
+  keywords: >-
+    smoke, on fire, caught fire, catch fire, flames, is burning, burning smell, smells like burning,
+    spark, hiss, exploded, melting
+
+- topic: out_of_scope
   kind: emergency
   question: Someone swallowed a battery
   answer: |-

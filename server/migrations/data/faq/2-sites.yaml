@@ -9,10 +9,10 @@
     {place}, site in, place to, map, where do you accept, where do you take, where do you collect,
     drop off in, drop off near, drop off around, which site, your address, address of, address for,
     where is drop off, where can we, anything in {place}, anything around, nearer, closer, drop off
-    center, donation center, place I can, local drop off, miles, near me, collection point,
-    collection site, drop off place, drop off bin, spots, branch, facility, facilities, your sites,
-    in area, neighborhood, county, where in, where does one, where would I, where could I, where are
-    you, where is {place}, is close, walking distance, zip
+    center, donation center, place I can, local drop off, collection point, collection site, drop
+    off place, drop off bin, spots, branch, facility, facilities, your sites, in area, neighborhood,
+    county, where in, where does one, where would I, where could I, where are you, where is {place},
+    is close, walking distance, zip, how many miles, within miles
   phrasings: |
     {place}
     I live in {place}.
@@ -49,6 +49,23 @@
     Do you have more than one site?
     Point me to a drop-off downtown.
     Which stores take donations for you?
+    What is the street address of {place}?
+    {place} locations
+    I just moved to {place}. Where do people bring electronics here?
+    My parents live in {place}. What is close to them?
+    Is there anything between {place} and {place}?
+    Is there a site off the highway, the turnpike or Route 1?
+    Can I reach one by bus, by bike or on foot?
+    I don't want to drive all the way to {place}. Is there anything closer?
+    We have a camp on the lake near {place}. Where would we go?
+    I live on an island. Which site is the easiest?
+    Is there a bin on campus, at the mall or at the town office?
+    Anything in Aroostook, Cumberland, Penobscot, Hancock, Kennebec or Oxford County?
+    Did the {place} site move?
+    I can't find the building. Which door is it?
+    Which location has the best rating or reviews?
+    How many minutes away is the {place} site?
+    Where exactly is your main warehouse?
 
 - topic: nearest_site
   question: Can I donate from outside Maine, or by mail?
@@ -56,8 +73,8 @@
     Our drop-off sites and pickups are all in Maine. Check with us before you send anything.
     {contact}
   keywords: >-
-    outside Maine, outside of Maine, out of state, other states, ship, by mail, mail in, mail you,
-    mail {item}
+    outside Maine, outside of Maine, out of state, other states, by mail, mail in, mail you, mail
+    {item}, ship to you, ship {item}, I ship, shipping label
   phrasings: |
     Do you have sites in New Hampshire, Vermont or Massachusetts?
     Can I drop off in Boston?
@@ -77,7 +94,9 @@
     {time}, by {time}, around {time}, past {time}, when are donations, when is drop off, when can I,
     operating hours, hours {day}, site hours, location hours, hours does, hours is, hours are you,
     hours of {place}, open late, open now, open {day}, open on {day}, still open, you open, you
-    close, weekday, 24 hours, best time, last drop off, snowstorm, snow day, in evening
+    close, weekday, 24 hours, best time, last drop off, snowstorm, snow day, in evening, closed for
+    lunch, shut for lunch, open during lunch, open at lunch, hours change, winter hours, summer
+    hours, still taking donations, off work, anyone there, staffed
   phrasings: |
     Hours?
     What are the hours?
@@ -102,6 +121,22 @@
     Are the summer and winter hours different?
     Is someone around early or late on {day}?
     Do you close for lunch or in bad weather?
+    Is the warehouse open today, with the storm?
+    Are you closed because of the snow or the weather?
+    Does {place} take a lunch break in the middle of the day?
+    I work 9 to 5. When could I get there?
+    I can only come late, after dinner.
+    First thing in the morning, before work?
+    If I leave now, will I get there before closing?
+    I'm outside and the door is locked. When does somebody get in?
+    When does it reopen?
+    Is it the same schedule every day?
+    What does Closes soon mean?
+    Can I leave it outside if nobody is there?
+    Are you still taking donations this late?
+    When is the cutoff for donations {day}?
+    Is {day} a good day to bring things by?
+    How long are you there {day}?
 
 - topic: site_hours
   question: Are you open on holidays?
@@ -139,11 +174,12 @@
     fee, cost, you charge, any charge, there charge, charge for, be charged, get charged, free of
     charge, is free, {item} free, drop off free, recycling free, really free, free to, pay, price,
     pricing, payment, how much is, how much to, how much for, how much do you, surcharge, owe, bring
-    cash, bring money, billed, charge me, charge to, charge anything, no charge, any fee, you
-    charging, free service, free drop off, free recycling, cost anything, have to pay, need to pay,
-    extra for, is expensive, how much will, how much would, how much per, how much does, money
-    required, donation required, suggested donation, dime, penny, bucks, dollars, out of pocket, for
-    free, no cost, get paid, you pay, invoice, free or, your rates, extra charge, hidden charge
+    cash, bring money, billed, charge to, charge anything, any fee, you charging, free service, free
+    drop off, free recycling, cost anything, have to pay, need to pay, extra for, is expensive, how
+    much will, how much would, how much per, how much does, money required, donation required,
+    suggested donation, dime, penny, bucks, dollars, out of pocket, for free, no cost, get paid, you
+    pay, invoice, free or, your rates, extra charge, hidden charge, mandatory, required donation, no
+    charge, is there charge, any charges
   phrasings: |
     Free?
     Is it free?
@@ -160,6 +196,19 @@
     Do you pay me anything for my {item}?
     Am I expected to chip in or leave a tip?
     What is the rate for a carload?
+    Is there a disposal or recycling fee for {item}?
+    The transfer station charges for {item}. Do you?
+    Staples and Best Buy wanted 30 bucks. What about you?
+    Is it still free if I bring a lot?
+    Is it free for everyone, or only for residents?
+    Does wiping the drive cost extra?
+    I don't want any surprise charges when I get there.
+    Do I need my wallet?
+    What would it run me to drop off two {item}?
+    Money is tight, so I can't pay much.
+    Do I get cash, a gift card or credit for what I bring?
+    Is there a price list?
+    So it's free, correct?
 
 - topic: cost
   question: Does a pickup cost anything?
@@ -177,15 +226,16 @@
   keywords: >-
     event, collection day, collection drive, recycling day, recycling drive, ewaste day, ewaste
     drive, ewaste collection, electronics drive, electronics collection, donation drive, community
-    collection, community drive, next drive, next collection, upcoming, upcoming drive, coming up,
-    drive coming up, roundup, round up, pop up, popup, take back day, cleanup day, calendar,
-    happening {day}, going on, coming to {place}, coming to town, mobile collection, drives coming,
-    drive in {place}, drive near, drive {day}, drives planned, drives scheduled, any drives, town
-    collection, special collection, one day collection, earth day, next one, recycle day, collection
-    date, collection near, collection in {place}, anything planned, anything scheduled, anything
-    happening, festival, fair, spring collection, fall collection, spring cleanup, come to town,
-    drive through, next month, drop off day, drop off event, next event, events near, event in
-    {place}
+    collection, community drive, next drive, next collection, upcoming, upcoming drive, drive coming
+    up, roundup, round up, pop up, popup, take back day, cleanup day, calendar, happening {day},
+    coming to {place}, coming to town, mobile collection, drives coming, drive in {place}, drive
+    near, drive {day}, drives planned, drives scheduled, any drives, town collection, special
+    collection, one day collection, earth day, next one, recycle day, collection date, collection
+    near, collection in {place}, anything planned, anything scheduled, anything happening, festival,
+    spring collection, fall collection, spring cleanup, come to town, drive through, next month,
+    drop off day, drop off event, next event, events near, event in {place}, going on {day},
+    anything going on, be another, another one, last one, missed one, event at, anything coming up,
+    is coming up, days coming up
   phrasings: |
     Are there any events near {place}?
     Is anything happening this month?
@@ -202,6 +252,17 @@
     Is it rain or shine, or has it been cancelled or postponed?
     Do I have to register to attend?
     How often do you hold them?
+    When is the big annual e-waste day?
+    Will you be back in {place} again this year?
+    Last year you set up in the school parking lot. Are you doing that again?
+    I heard there is a collection at the library or town hall on {day}.
+    Is the collection in {place} still on?
+    Is there a list or schedule of community recycling days?
+    What can I bring to the event?
+    Is there a drive-through collection in the next few weeks?
+    Do you ever visit small towns for a day?
+    How long does the event run?
+    When are you coming to my area?
 
 - topic: events
   question: Can I get a reminder about an event?

@@ -18,9 +18,10 @@
     encrypted, breach, security, hard drive safe, drives handled, handle hard drives, what happens
     to hard drive, what happens to drive, what happens to data, what happens to photos, what happens
     to files, what happens to information, what happens to info, what do you do with hard drive, tax
-    returns saved, look at photos, look through, go through, fraud, exposed, banking details,
-    banking info, text messages, old files, files safe, files be, about files, to files, contacts
-    on, remove from {item}, read emails, read messages
+    returns saved, look at photos, look through, fraud, exposed, banking details, banking info, text
+    messages, old files, files safe, files be, about files, to files, contacts on, remove from
+    {item}, read emails, read messages, search history, sanitise, gets info, get into, see history,
+    go through photos, tax returns are saved, tax documents on, tax files
   phrasings: |
     What happens to the information on my {item}?
     Will anyone be able to see my old photos, messages or e-mails?
@@ -38,6 +39,18 @@
     How thorough and permanent is the process?
     Is the memory cleaned before it is given to a student?
     Can I trust you with a work {item}?
+    My old {item} has years of family photos, tax records and bank statements on it.
+    I don't want my personal stuff floating around out there.
+    Do {item} keep anything in memory, and do you clear that too?
+    How many passes do you overwrite, and does it work on solid-state drives?
+    Are devices locked up until they are wiped?
+    Who handles or has access to the drives?
+    What if I accidentally left something private on it?
+    Will my contacts, texts and files be removed?
+    My late husband's {item} still has all his accounts on it.
+    It came from a law office and holds client files.
+    What stops somebody from pulling my information off it?
+    Is everything permanently deleted before it is reused?
 
 - topic: data_security
   question: Should I erase my device first?
@@ -79,7 +92,7 @@
   answer: >-
     We physically destroy any drive that can't be securely wiped. If yours must be destroyed either
     way, talk to us first. {contact}
-  keywords: destroy, shred, crush, degauss, drill
+  keywords: destroy, shred, crush, degauss, smash, hammer, drill hole, drill drive
   phrasings: |
     Can you shred my {item} instead of reusing it?
 
@@ -103,6 +116,12 @@
     I need something in writing for my accountant.
     Will I get a confirmation or a record showing what I donated?
     Can I have documentation of what I gave?
+    Can the receipt be in my company's name?
+    Can I get a paper or printed receipt?
+    Do I have to list every item on the receipt?
+    I itemize, so I need something for April.
+    What do I give my tax preparer?
+    Nobody handed me a slip when I dropped off.
 
 - topic: tax_receipt
   question: Is my donation tax-deductible?
@@ -145,6 +164,10 @@
     I dropped off last week. Can I still get a receipt?
     Why is Get receipt disabled?
     Where do I find my past receipts?
+    I typed the wrong e-mail address on the form.
+    It says Sent, but there is nothing in my inbox or junk folder.
+    The receipt has a mistake. Can you correct the name or quantity?
+    Sending failed and it says Retry.
 
 - topic: tax_receipt
   question: Can I get one statement for the whole year?
@@ -165,8 +188,8 @@
     pick up, pick {item} up, pick stuff up, come get, come and get, come collect, come and collect,
     come take, come and take, come grab, come out, you come, someone come, come to house, come to
     home, come to office, collect from, haul, truck, van, send someone, curbside, pallet, bulk,
-    large donation, too heavy, too big, too much to, too many to, no car, not drive, not carry, not
-    lift, not transport, not fit, not have car, homebound, housebound, house call, take away, {item}
+    large donation, too heavy, too big, too much to, too many to, no car, not carry, not lift, not
+    transport, not fit, not have car, homebound, housebound, house call, take away, {item}
     collected, from house, from home, from office, schedule collection, request collection, arrange
     collection, book collection, truckload, not move, not get out, closing office, office closing,
     office move, moving office, office cleanout, cleanout, estate, decommission, dozens of, hundreds
@@ -175,12 +198,12 @@
     home collection, onsite, on site collection, crew, drive out, send truck, send people, disabled,
     disability, elderly, not get to, not make to, not bring in, no way to, no vehicle, not own car,
     at door, doorstep, porch, come by and, come over, come pick up, you get from, grab from, fetch,
-    cart away, carry out, lug, weighs, heavy, huge, massive, storage unit, whole office, entire
-    office, server room, upgrading {item}, replacing {item}, retiring {item}, surplus, liquidate,
-    downsizing, get to you, collection service, collection from, come to business, come to school,
-    come to place, large batch, big batch, big load, lots of {item}, tons of {item}, big donation,
-    large number, have collected, be collected, you collect from, someone collect, removal service,
-    room full
+    cart away, carry out, lug, weighs, storage unit, whole office, entire office, server room,
+    upgrading {item}, retiring {item}, surplus, liquidate, downsizing, get to you, collection
+    service, collection from, come to business, come to school, come to place, large batch, big
+    batch, big load, lots of {item}, tons of {item}, big donation, large number, have collected, be
+    collected, you collect from, someone collect, removal service, room full, I not drive, I do not
+    drive, I can not drive, no longer drive, be home, heavy to
   phrasings: |
     Do you do pickups in {place}?
     How do I schedule a pickup?
@@ -197,6 +220,18 @@
     Our firm, clinic, district or business has about 30, 50, 60, 75, 100 or 200 {item}.
     I have a bad back and it is upstairs.
     Do I need to be home when you arrive?
+    Do you make house calls as far out as {place}?
+    Will the crew carry things down the stairs or out of the basement?
+    Can I leave it in the driveway, on the porch or in the garage for the driver?
+    We have a loading dock and a freight elevator.
+    Our school district has carts of retired {item} to be hauled away.
+    The business is shutting down and everything has to go.
+    We have a closet stacked to the ceiling, far more than a carload.
+    I'm 85 and can't manage it by myself.
+    Do you only do drop-off, or will you come to me?
+    Is my address inside your pickup area?
+    It won't accept my address or upload my pictures.
+    I am moving soon and need it gone.
 
 - topic: pickup
   question: How soon can you pick up?
@@ -210,12 +245,16 @@
     Has my pickup request been scheduled yet?
     When will the driver arrive?
     I asked for a pickup and haven't heard back.
+    My request still says Submitted. What does that mean?
+    Why was my pickup declined?
+    Is same-day or next-day pickup possible?
+    Will the driver call first with a time window?
 
 - topic: pickup
   question: Can I change or cancel a pickup?
   answer: >-
     Our staff can help with that. Give them the request number from My pickups. {contact}
-  keywords: reschedule, cancel pick up, change pick up, move pick up
+  keywords: reschedule, cancel pick up, change pick up, move pick up, change date
   phrasings: |
     I need a different date for my pickup.
 

@@ -11,7 +11,7 @@
     volunteer, want to volunteer, can I volunteer, to volunteer, work with you, contribute,
     opportunities, offer time, offer skills, donate skills, help you, help at, help in {place},
     could help, can help, ways to help, be of help, participate, work at {place}, application,
-    membership, retired, retiree
+    membership, retired, retiree, help there, work I can do, about helping
   phrasings: |
     Where do I sign up to help?
     How do I apply to become a volunteer?
@@ -24,6 +24,13 @@
     I have a few free afternoons a week and want something meaningful to do.
     Do you need technicians, drivers or sorters?
     What is the process to get started?
+    I'm new to the area and want to do something for the community.
+    I used to work in IT and miss tinkering.
+    Could you use another pair of hands in the warehouse?
+    Are there any openings or positions for volunteers?
+    Can I help at one of your events?
+    I applied last week and haven't heard anything.
+    My wife and I would like to come in and work together.
 
 - topic: volunteering
   question: What do volunteers do?
@@ -33,11 +40,18 @@
   keywords: >-
     experience, skills, orientation, roles, tasks, tech savvy, technical, help fix, help repair,
     help refurbish, help sort, volunteers do, wear, dress code, first day, volunteer work, volunteer
-    jobs, any training, provide training, get trained, you train
+    jobs, any training, provide training, get trained, you train, know nothing about, not know
+    anything about, not know much about, not good with, something I could do, something I can do,
+    anything I can do, beginner
   phrasings: |
     Do I need to know about {item} to volunteer?
     What kind of work or jobs would I be doing?
     Can I learn to refurbish {item} with you?
+    I'm not a technical person at all. Is there a job for me?
+    Will someone teach me how to do it?
+    Is there heavy lifting, or can I work sitting down?
+    Are there any perks or benefits for volunteers?
+    Can I help remotely?
 
 - topic: volunteering
   question: Can teens or groups volunteer?
@@ -49,7 +63,7 @@
     troop, team building, group volunteer, community service, service project, high schooler, day of
     service, service day, service hours, background check, waiver, under 18, year old help, year old
     volunteer, honor society, court ordered, corporate volunteer, service learning, have to be to
-    volunteer
+    volunteer, need volunteer hours, need hours, earn hours, hours for graduation, volunteer day
   phrasings: |
     Can my son or daughter volunteer?
     Can a 15 year old help?
@@ -57,6 +71,8 @@
     Can my coworkers volunteer together as a group?
     I need service hours to graduate. Can I do them with you?
     Do you take court-ordered volunteers?
+    My class, club, church group or team wants to spend a day helping.
+    Does a minor need an adult along or a permission form?
 
 - topic: volunteering
   question: When and where do volunteers work?
@@ -107,13 +123,21 @@
     far from {place}, hours recorded, hours counted, track of hours, submit hours, enter hours,
     report hours, clocked, sign in for shift, shift timer, log volunteer time, track time, volunteer
     time, volunteer hours, too far away, geofence, checked in, pick role, change role, switch role,
-    wrong role, timekeeping, time tracking
+    wrong role, timekeeping, time tracking, says I am, miles away
   phrasings: |
     Why can't I clock in?
     The app says I am too far away to start my shift.
     How do volunteers record their time?
     Why does clocking in need my location?
     Can I clock in from home?
+    I'm standing in the warehouse and it refuses to clock me in.
+    The Clock in button does nothing.
+    I picked the wrong role when I started.
+    My {item} died in the middle of my shift.
+    How do I get credit for time worked at an event?
+    How do I stop the timer when I leave?
+    It thinks I'm somewhere else, but I am inside the building.
+    I chose sorting, data wiping or refurbishing as my role. Can I switch?
 
 - topic: time_clock
   question: I forgot to clock out
@@ -124,12 +148,17 @@
     forgot to clock, forget to clock, forgot to punch, forgot to sign out, forgot to check out, not
     clock out, never clocked, auto closed, correction, hours are wrong, wrong hours, missing hours,
     fix hours, edit hours, still clocked in, shift open, shift closed, without clocking, shift
-    shows, hours not showing, hours not show, hours missing, hours are missing
+    shows, hours not showing, hours not show, hours missing, hours are missing, fix time, correct
+    time, edit time, adjust hours, change hours, add hours
   phrasings: |
     My shift is still running from {day}.
     How do I correct a mistake in my hours?
     Why was my shift capped at 8 hours automatically?
     One of my shifts is missing or shows the wrong time.
+    The timer ran all night.
+    I went home and never signed out.
+    My hours from {day} didn't get counted or saved.
+    I came in at {time} but didn't clock in until later. Can it be adjusted?
 
 - topic: time_clock
   question: Why was lunch deducted from my shift?
@@ -139,14 +168,19 @@
   keywords: >-
     lunch deducted, deduct lunch, lunch break, lunch count, lunch taken, off for lunch, out for
     lunch, 30 minutes, 30 min, half hour, net hours, net time, gross, deducted from hours, deducted
-    from shift, deducted from time, minutes deducted, lunch deduction, lunch, hours lower, hours
-    less, hours short, shaved, than I worked, fewer hours, subtracted
+    from shift, deducted from time, minutes deducted, lunch deduction, hours lower, hours less,
+    hours short, shaved, than I worked, fewer hours, subtracted, for lunch, no lunch, skip lunch,
+    take lunch, through lunch, hours min, hours minutes, net vs gross
   phrasings: |
     Do breaks count toward my hours?
     Is lunch subtracted from my volunteer time?
     I worked 6 hours, so why does it only show 5 and a half?
     Why are my hours short?
     My total is lower or less than the time I worked.
+    I was there 7 hours but was only credited 6 hours 30 min.
+    I never took a break. Why did I lose time?
+    The numbers on my shift don't add up.
+    How come it shows fewer minutes than I worked?
 
 - topic: time_clock
   question: Where can I see my hours?
@@ -163,6 +197,9 @@
     How many hours have I volunteered this month?
     How much time did I put in last year?
     Show my past shifts.
+    Am I close to 100 hours yet?
+    Can I get a breakdown of my time by month or role?
+    How long did I work on {day}?
 
 - topic: time_clock
   question: Can I get proof of my volunteer hours?
@@ -225,7 +262,11 @@
     {item} for class, {item} for program, {item} for seniors, {item} for organization, equipment
     for, devices for, technology for, hardware for, grant, waitlist, waiting list, fixed income,
     digital divide, remote learning, online classes, get one of, donated {item} for, refurbished
-    {item}, spare {item} for, receive donations, request form, to get {item}, loaner
+    {item}, spare {item} for, receive donations, request form, to get {item}, loaner, school can,
+    ask for, can we request, can I request, hook up with, you have any {item}, any {item} for, we
+    would like {item}, for lab, for club, spare parts, donate to school, donate to nonprofit, you
+    have {item} to give, I teach, have no {item}, income, church get, library get, organization get,
+    org get
   phrasings: |
     Our school needs 20 {item}.
     Can my nonprofit get some {item} for our program?
@@ -239,16 +280,34 @@
     I am a principal, librarian, social worker or program director.
     We serve veterans, refugees, youth and job seekers who have no access to technology.
     Can individuals or homeschoolers apply, or only organizations?
+    We are a small 501c3 and our office {item} just died. Could you help us replace it?
+    Half of my students have no device at home.
+    What is the most, or the maximum number, that we can ask for?
+    Do you deliver or ship to a school up north?
+    Our coding, robotics or STEM club is looking for {item} to learn on.
+    The senior center wants {item} for a class.
+    I'm a single parent going back to community college.
+    I am a caseworker with a client who has no {item}.
+    Do we have to be members to receive equipment?
+    What do you have in stock, and does it come with Windows or Linux?
+    Is there an application for receiving a {item}?
+    How do we get on your list to receive devices?
+    I teach third grade and my classroom has no {item}.
 
 - topic: equipment_request
   question: What is the status of my equipment request?
   answer: >-
     Sign in and open Equipment requests to see whether it is submitted, approved, fulfilled or
-    declined. You can cancel it there while it is still Submitted.
+    declined. You can cancel it there while it is still Submitted. For anything else about a request
+    or the equipment you received, ask our staff. {contact}
   keywords: >-
     request approved, request been approved, fulfilled, cancel request, cancel equipment, status of
-    equipment, withdraw, request status, status of request
+    equipment, withdraw, request status, status of request, you gave, we received, we got from you,
+    we requested, we asked for, I requested, put in for, put in request, applied for {item}
   phrasings: |
     How long does an equipment request take?
     When will the {item} we requested be ready?
     Can I change or cancel my equipment request?
+    Our request was approved. What happens next?
+    Why was our request for {item} declined?
+    A {item} that we got from you stopped working.

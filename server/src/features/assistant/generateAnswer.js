@@ -5,6 +5,7 @@ import { getOrganization } from '../organization/queries.js';
 import { rewordAnswer } from './chatCompletions.js';
 import { fillAnswer } from './facts/fillAnswer.js';
 import { listFaqEntries } from './queries.js';
+import { correctNames } from './retrieval/correctNames.js';
 import { createRetriever } from './retrieval/createRetriever.js';
 import { findDates } from './retrieval/findDates.js';
 import { findNamedLocation } from './retrieval/findNamedLocation.js';
@@ -42,7 +43,11 @@ async function buildInquiry(context, { question, position }) {
     listUpcomingEvents(context),
     getOrganization(context),
   ]);
-  const { site, locality, text } = await findNamedLocation(context, question, locations);
+  const { site, locality, text } = await findNamedLocation(
+    context,
+    await correctNames(context, question),
+    locations,
+  );
   const { dates, text: generalizedQuestion } = findDates(text, now);
   return {
     ...getRetriever(faqEntries, categories)(generalizedQuestion),

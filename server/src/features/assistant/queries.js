@@ -19,3 +19,7 @@ export async function updateFaqEntry({ database }, id, changes) {
 export function deleteFaqEntry({ database }, id) {
   return database('faqEntries').where({ id }).delete();
 }
+
+export function listTownNames({ database }) {
+  return database('localities').where({ isBundled: true }).distinct().pluck('name');
+}

@@ -1,34 +1,40 @@
 import { stemmer } from 'stemmer';
 import { createAnalyzer } from './analyzer.js';
-import { hasDomainWord, isAboutTopic } from './scope.js';
+import { isInScope } from './scope.js';
 import { splitQuestion } from './splitQuestion.js';
 import { buildQuery, createTermIndex, listEntryTerms } from './termIndex.js';
-import { isQuestionWord, isStopWord, ITEM_SLOT } from './words.js';
+import { isStopWord, ITEM_SLOT } from './words.js';
 
 const MAX_ENTRY_COUNT = 3;
-
-function getTopicWeight(topic, analysis) {
-  // "Do you take" and "can I bring" also open questions on every other topic.
-  if (topic === 'accepted_item') return 0.7;
-  if (topic === 'out_of_scope') return hasDomainWord(analysis) ? 0.3 : 1;
-  return 1;
-}
-
-/** A listed item with no other subject is taken as an offer, unless the question is a how-to. */
-function isItemOffer({ items, stems }) {
-  const hasListedItem = items.some(({ category, isAmbiguous }) => category && !isAmbiguous);
-  return hasListedItem && !stems.some(isQuestionWord);
-}
+// "Do you take" and "can I bring" also open questions on other topics, so they count for less;
+// but a question that names an item and little else asks whether we accept it.
+const ITEM_TOPIC_WEIGHT = 0.7;
+const NAMED_ITEM_BONUS = 2.5;
 
 function findSafetyEntry({ keywords, items }) {
-  const entries = keywords.map(({ entry }) => entry);
-  const emergencyEntry = entries.find(({ kind }) => kind === 'emergency');
-  return emergencyEntry ?? entries.find(({ kind }) => kind === 'safety' && items.length > 0);
+  const entries = keywords
+    .map(({ entry }) => entry)
+    .filter(({ kind }) => kind === 'emergency' || (kind === 'safety' && items.length > 0));
+  // Of a swollen battery that is smoking, the fire matters and the donation does not.
+  return entries.find(({ topic }) => topic === 'out_of_scope') ?? entries[0];
+}
+
+function rankTopics(results, { items }) {
+  const adjustItemScore = (score) =>
+    score * ITEM_TOPIC_WEIGHT + (items.length > 0 ? NAMED_ITEM_BONUS : 0);
+  const [best] = results
+    .filter(({ id }) => id !== 'out_of_scope')
+    .map(({ id, score }) => ({
+      id,
+      score: id === 'accepted_item' ? adjustItemScore(score) : score,
+    }))
+    .sort((first, second) => second.score - first.score);
+  return { best, offTopicScore: results.find(({ id }) => id === 'out_of_scope')?.score ?? 0 };
 }
 
 /**
  * Indexes the FAQ and the accepted categories. The returned function takes a question and returns
- * the entries that answer it, best first, and the items that it names.
+ * the entries that answer its parts, in order, and the items that it names.
  */
 export function createRetriever(entries, categories) {
   const analyzeText = createAnalyzer(entries, categories);
@@ -43,22 +49,17 @@ export function createRetriever(entries, categories) {
       terms: documents.filter(({ entry }) => entry.topic === topic).flatMap(({ terms }) => terms),
     })),
   );
-
   const vocabulary = new Set(
-    documents
-      .filter(({ entry }) => entry.topic !== 'out_of_scope')
-      .flatMap(({ entry }) => [entry.question, ...entry.phrasings, ...entry.keywords])
+    entries
+      .filter(({ topic }) => topic !== 'out_of_scope')
+      .flatMap(({ question, phrasings, keywords }) => [question, ...phrasings, ...keywords])
       .flatMap((text) => analyzeText(text).stems),
   );
 
-  /** Detects "Is a kiln okay?" by reading each run of unknown words as an item. */
+  /** Detects "Is a kiln okay?" by reading each unknown word as an item. */
   function isUnknownItemOffer({ words }) {
-    const isItem = (word) =>
-      word === ITEM_SLOT || !(isStopWord(stemmer(word)) || vocabulary.has(stemmer(word)));
-    const text = words
-      .map((word) => (isItem(word) ? ITEM_SLOT : word))
-      .filter((word, index, all) => word !== ITEM_SLOT || all[index - 1] !== ITEM_SLOT)
-      .join(' ');
+    const isKnown = (stem) => isStopWord(stem) || vocabulary.has(stem);
+    const text = words.map((word) => (isKnown(stemmer(word)) ? word : ITEM_SLOT)).join(' ');
     return analyzeText(text).keywords.some(
       ({ key, entry }) =>
         entry.topic === 'accepted_item' && entry.kind === 'answer' && key.includes(ITEM_SLOT),
@@ -66,18 +67,17 @@ export function createRetriever(entries, categories) {
   }
 
   function findTopic(query, analysis) {
-    const getScore = ({ id, score }) => score * getTopicWeight(id, analysis);
-    const [result] = searchTopics(query).sort(
-      (first, second) => getScore(second) - getScore(first),
-    );
-    if (result && isAboutTopic(analysis, result, vocabulary)) return result.id;
-    return isItemOffer(analysis) || isUnknownItemOffer(analysis) ? 'accepted_item' : null;
+    const ranking = rankTopics(searchTopics(query), analysis);
+    if (ranking.best && isInScope(analysis, ranking, vocabulary)) return ranking.best.id;
+    if (ranking.offTopicScore > (ranking.best?.score ?? 0)) return 'out_of_scope';
+    return isUnknownItemOffer(analysis) ? 'accepted_item' : null;
   }
 
   // The topic is chosen first, so that a word shared by its entries counts for it, not against it.
-  function findEntry({ text, background }) {
-    const query = buildQuery(analyzeText(text), analyzeText(background));
-    const topic = findTopic(query, analyzeText(`${background} ${text}`));
+  function findEntry(text) {
+    const analysis = analyzeText(text);
+    const query = buildQuery(analysis);
+    const topic = findTopic(query, analysis);
     const rankedEntries = searchEntries(query).map(({ id }) => documents[id].entry);
     return rankedEntries.find((entry) => entry.topic === topic) ?? [];
   }

@@ -9,23 +9,20 @@ const CLAUSE_BOUNDARY = new RegExp(
 const INTERROGATIVE = new RegExp(`^(?:${CONJUNCTION},?\\s+)*${QUESTION_WORD}|\\?$`, 'i');
 
 /**
- * Splits a message into one part for each thing that it asks. A part's `background` is the
- * statements around it, as in "I'm moving. Can you pick up?".
- *
- * @returns {{ text: string, background: string }[]}
+ * Splits a message into one part for each thing that it asks. A statement stays with the question
+ * beside it, as in "I'm moving. Can you pick up?".
  */
 export function splitQuestion(message) {
   const parts = [];
-  let background = '';
+  let clauses = [];
   for (const clause of message.trim().split(CLAUSE_BOUNDARY)) {
+    clauses.push(clause);
     if (INTERROGATIVE.test(clause)) {
-      parts.push({ text: clause, background });
-      background = '';
-    } else {
-      background += ` ${clause},`;
+      parts.push(clauses);
+      clauses = [];
     }
   }
-  if (parts.length === 0) return [{ text: message, background: '' }];
-  parts.at(-1).background += background;
-  return parts;
+  if (parts.length === 0) return [message];
+  parts.at(-1).push(...clauses);
+  return parts.map((part) => part.join(', '));
 }

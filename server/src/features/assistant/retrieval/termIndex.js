@@ -2,17 +2,9 @@ import MiniSearch from 'minisearch';
 import { stemmer } from 'stemmer';
 import { isQuestionWord, isStopWord, splitWords } from './words.js';
 
-const TERM_WEIGHTS = {
-  keyword: 6,
-  gappedKeyword: 4,
-  questionWord: 1.5,
-  word: 1.3,
-  bigram: 0.5,
-  stopWord: 0.2,
-};
-const BACKGROUND_WEIGHT = 0.7;
-// A low `b` keeps a topic with many phrasings from scoring below one with few.
-const BM25_PARAMETERS = { k: 2, b: 0.2, d: 0 };
+const TERM_WEIGHTS = { keyword: 3, word: 1, questionWord: 0.5, bigram: 0.45, stopWord: 0.1 };
+// With a high `k`, a word in many of a topic's phrasings outweighs one that appears once.
+const BM25_PARAMETERS = { k: 2, b: 0.5, d: 0 };
 
 function toKeywordTerm(key) {
   return `keyword:${key}`;
@@ -33,22 +25,12 @@ function getWordWeight(stem) {
   return isStopWord(stem) ? TERM_WEIGHTS.stopWord : TERM_WEIGHTS.word;
 }
 
-function listWeightedTerms({ keywords, stems, bigrams }, scale) {
-  return [
-    ...keywords.map(({ key, hasGap }) => [
-      toKeywordTerm(key),
-      hasGap ? TERM_WEIGHTS.gappedKeyword : TERM_WEIGHTS.keyword,
-    ]),
+/** Returns a Map from each search term of an analyzed text to its weight. */
+export function buildQuery({ keywords, stems, bigrams }) {
+  return new Map([
+    ...keywords.map(({ key }) => [toKeywordTerm(key), TERM_WEIGHTS.keyword]),
     ...stems.map((stem) => [stem, getWordWeight(stem)]),
     ...bigrams.map((bigram) => [bigram, TERM_WEIGHTS.bigram]),
-  ].map(([term, weight]) => [term, weight * scale]);
-}
-
-/** Returns a Map from each search term of two analyzed texts to its weight. */
-export function buildQuery(question, background) {
-  return new Map([
-    ...listWeightedTerms(background, BACKGROUND_WEIGHT),
-    ...listWeightedTerms(question, 1),
   ]);
 }
 
@@ -68,7 +50,7 @@ export function createTermIndex(documents) {
     });
     // MiniSearch multiplies a score by the number of matched terms, which rewards stop words.
     return results
-      .map(({ id, score, queryTerms }) => ({ id, score: score / queryTerms.length, queryTerms }))
+      .map(({ id, score, queryTerms }) => ({ id, score: score / queryTerms.length }))
       .sort((first, second) => second.score - first.score);
   };
 }
