@@ -34,14 +34,14 @@ function EventActions({ event, canRemind }) {
             aria-label={`Remind me about ${event.title}`}
             variant={isOn ? 'primary' : 'secondary'}
             icon={isOn ? 'bell-check' : 'bell-outline'}
-            label="Remind me"
+            label={isOn ? 'Reminder on' : 'Remind me'}
             onPress={toggleReminder}
           />
         )}
       </ButtonRow>
       {canRemind && isOn && (
         <Text aria-live="polite" variant="caption" color="secondaryText" align="center">
-          {`Reminder set for ${formatInstant(getReminderTime(event), "EEE, MMM d 'at' h:mm a")}`}
+          {`We'll remind you ${formatInstant(getReminderTime(event), "EEE, MMM d 'at' h:mm a")}`}
         </Text>
       )}
       {canRemind && isBlocked && (

@@ -9,24 +9,25 @@ export default function EventSummary({ event }) {
   const tint = useAppTheme().tints[event.status === 'cancelled' ? 'neutral' : 'copper'];
   return (
     <View style={styles.summary}>
-      <View aria-hidden style={[styles.dateTile, { backgroundColor: tint.fill }]}>
-        <Text variant="overline" color={tint.text} maxFontSizeMultiplier={1.3}>
-          {formatInstant(event.startsAt, 'MMM')}
-        </Text>
-        <Text variant="title" color={tint.text} maxFontSizeMultiplier={1.3}>
-          {formatInstant(event.startsAt, 'd')}
-        </Text>
+      <View style={styles.leading}>
+        <View aria-hidden style={[styles.dateTile, { backgroundColor: tint.fill }]}>
+          <Text variant="overline" color={tint.text} maxFontSizeMultiplier={1.3}>
+            {formatInstant(event.startsAt, 'MMM')}
+          </Text>
+          <Text variant="title" color={tint.text} maxFontSizeMultiplier={1.3}>
+            {formatInstant(event.startsAt, 'd')}
+          </Text>
+        </View>
+        {event.distanceMeters !== null && (
+          <Text variant="captionBold" color="primary" align="center" maxFontSizeMultiplier={1.3}>
+            {formatDistance(event.distanceMeters)}
+          </Text>
+        )}
       </View>
       <View style={styles.text}>
         <Text variant="heading">{event.title}</Text>
         <Text variant="captionBold">{formatEventTime(event)}</Text>
         <Text variant="caption" color="secondaryText">
-          {event.distanceMeters !== null && (
-            <Text variant="captionBold" color="primary">
-              {formatDistance(event.distanceMeters)}
-              {' · '}
-            </Text>
-          )}
           {event.address}
         </Text>
       </View>
@@ -36,10 +37,11 @@ export default function EventSummary({ event }) {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  leading: { gap: spacing.xs },
   dateTile: {
     minWidth: 56,
     alignItems: 'center',
-    paddingVertical: 10,
+    paddingVertical: 6,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.input,
   },

@@ -19,7 +19,7 @@ export default function NewsletterReader({ issue }) {
   const bottomInset = useBottomInset();
   const { PdfView } = useDevice().pdf;
   const openLink = useOpenContentLink();
-  const { savedUri, removeIssue } = useSavedNewsletter(issue);
+  const { savedUri, savedVersion, removeIssue } = useSavedNewsletter(issue);
   // Chosen once, so that saving an open issue does not send the reader back to its first page.
   const [usesSavedCopy, setUsesSavedCopy] = useState(Boolean(savedUri));
   const [position, setPosition] = useState(null);
@@ -56,6 +56,8 @@ export default function NewsletterReader({ issue }) {
   return (
     <>
       <PdfView
+        // An update replaces the saved file without changing its URI.
+        key={isSavedCopy ? savedVersion : 'online'}
         uri={uri}
         loadingIndicator={
           <ActivityIndicator aria-label="Opening the issue" size="large" color={colors.primary} />

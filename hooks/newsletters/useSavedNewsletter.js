@@ -24,6 +24,7 @@ export function useSavedNewsletter(issue) {
     status: getSaveStatus(issue, savedIssue, download),
     progress: download?.progress,
     savedUri: savedIssue && getSavedNewsletterUri(device, issue),
+    savedVersion: savedIssue?.pdfUrl,
     saveIssue: () =>
       saveNewsletter(device, issue).catch(() =>
         showToast("We couldn't save this issue. Check your connection and free space."),

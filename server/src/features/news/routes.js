@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { requireRecord } from '../../http/problems.js';
 import { getPublicFileUrl } from '../files/queries.js';
+import { renderNewsPage } from './page.js';
 import { findPublishedNewsPost, listPublishedNewsPosts } from './queries.js';
 
 export function createNewsRouter(context) {
@@ -31,6 +32,11 @@ export function createNewsRouter(context) {
 
   router.get('/news/:id', async (request, response) => {
     response.json(await getPost(request.params.id));
+  });
+
+  router.get('/news/:id/page', async (request, response) => {
+    const post = await getPost(request.params.id);
+    response.send(renderNewsPage(post, { appUrl: `respruce://news/${post.id}` }));
   });
 
   return router;
