@@ -27,6 +27,7 @@ module.exports = {
     package: APPLICATION_ID,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
     // Alternate icons are activity aliases, which get the scheme only from this list.

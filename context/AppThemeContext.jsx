@@ -1,7 +1,7 @@
-import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { useDevice } from '../hooks/useDevice';
 import { useSettingsStore } from '../stores/settingsStore';
 import { createPaperTheme } from '../styles/libraryThemes';
 import { darkTheme, lightTheme } from '../styles/theme';
@@ -9,6 +9,7 @@ import { darkTheme, lightTheme } from '../styles/theme';
 export const AppThemeContext = createContext(lightTheme);
 
 export function AppThemeProvider({ children }) {
+  const device = useDevice();
   const systemScheme = useColorScheme();
   const appearance = useSettingsStore((state) => state.appearance);
   const scheme = appearance === 'system' ? systemScheme : appearance;
@@ -16,8 +17,9 @@ export function AppThemeProvider({ children }) {
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 
   useEffect(() => {
-    setBackgroundColorAsync(theme.colors.background);
-  }, [theme]);
+    device.appearance.setColorScheme(appearance);
+    device.appearance.setRootBackground(theme.colors.background);
+  }, [device, appearance, theme]);
 
   return (
     <AppThemeContext value={theme}>

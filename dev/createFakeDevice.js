@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { createFakeAppearance } from './fakeAppearance';
 import { createFakeAppIcon } from './fakeAppIcon';
 import { createFakeBackgroundTask } from './fakeBackgroundTask';
 import { createFakeFiles } from './fakeFiles';
@@ -34,6 +35,7 @@ export function createFakeDevice({ apiUrl, httpAdapter, onOpenUrl, initialState 
 
   return {
     state,
+    appearance: createFakeAppearance(),
     appIcon: createFakeAppIcon(state),
     backgroundTask: createFakeBackgroundTask(state),
     files: createFakeFiles(state, { httpAdapter }),

@@ -1,16 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
-  persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
 // Raise this when a cached response changes shape; the old cache is then fetched again.
 const CACHE_VERSION = '1';
 // Android limits one AsyncStorage value to about 2 MB.
 const MAX_PERSISTED_PAGE_COUNT = 3;
+const STORAGE_KEY = 'respruce.queries';
+const SAVE_DELAY_MS = 1000;
 const PRIVATE_KEY_PREFIX = 'private';
 
 export const queryClient = new QueryClient({
@@ -35,38 +35,51 @@ function limitPages(data) {
   };
 }
 
-function createPersistOptions() {
-  return {
-    queryClient,
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'respruce.queries' }),
-    buster: CACHE_VERSION,
-    maxAge: Infinity,
-    dehydrateOptions: {
-      // A query opts in with `meta: { persist: true }`, and keeps its data after a failed refetch.
-      shouldDehydrateQuery: (query) =>
-        Boolean(query.meta?.persist) && query.state.data !== undefined,
-      serializeData: limitPages,
-    },
-  };
-}
+const persistOptions = {
+  queryClient,
+  // The library's own persister throttles by Date.now(), and stops saving if the clock is set back.
+  persister: {
+    persistClient: (client) => AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(client)),
+    restoreClient: async () => JSON.parse(await AsyncStorage.getItem(STORAGE_KEY)),
+    removeClient: () => AsyncStorage.removeItem(STORAGE_KEY),
+  },
+  buster: CACHE_VERSION,
+  maxAge: Infinity,
+  dehydrateOptions: {
+    // A query opts in with `meta: { persist: true }`, and keeps its data after a failed refetch.
+    shouldDehydrateQuery: (query) => Boolean(query.meta?.persist) && query.state.data !== undefined,
+    serializeData: limitPages,
+  },
+};
 
+let saveTimer = null;
 let stopPersisting;
 
-/** Replaces the in-memory cache with the saved one, and saves later changes once a second. */
-export async function loadQueryCache() {
-  stopPersisting?.();
-  queryClient.clear();
-  const options = createPersistOptions();
-  // The library deletes an unreadable cache before it rejects, and the server has the same data.
-  await persistQueryClientRestore(options).catch(console.warn);
-  // Restored data shows at once, and is fetched again however recent it is.
-  await queryClient.invalidateQueries();
-  stopPersisting = persistQueryClientSubscribe(options);
+function cancelScheduledSave() {
+  clearTimeout(saveTimer);
+  saveTimer = null;
 }
 
-/** Saves the cache without waiting for the next throttled write. */
 export function saveQueryCache() {
-  return persistQueryClientSave(createPersistOptions());
+  cancelScheduledSave();
+  return persistQueryClientSave(persistOptions);
+}
+
+function scheduleSave({ query }) {
+  if (!query.meta?.persist) return;
+  saveTimer ??= setTimeout(() => saveQueryCache().catch(console.warn), SAVE_DELAY_MS);
+}
+
+/** Replaces the in-memory cache with the saved one, and saves later changes within a second. */
+export async function loadQueryCache() {
+  stopPersisting?.();
+  cancelScheduledSave();
+  queryClient.clear();
+  // The library deletes an unreadable cache before it rejects, and the server has the same data.
+  await persistQueryClientRestore(persistOptions).catch(console.warn);
+  // Restored data shows at once, and is fetched again however recent it is.
+  await queryClient.invalidateQueries();
+  stopPersisting = queryClient.getQueryCache().subscribe(scheduleSave);
 }
 
 export function getPrivateQueryKey(userId, ...keyParts) {

@@ -1,12 +1,14 @@
 import MiniSearch from 'minisearch';
 
 // Words that describe an item without saying what it is.
-const IGNORED_TERMS = new Set(['a', 'an', 'and', 'the', 'my', 'old', 'broken', 'dead', 'used']);
-const MIN_FUZZY_TERM_LENGTH = 6;
+const IGNORED_TERMS = new Set(
+  'a an and the my old broken dead used air max one plus pro series'.split(' '),
+);
+const FUZZY_OPTIONS = { fuzzy: (term) => (term.length >= 6 ? 1 : false) };
 
 function normalizeTerm(term) {
   const lowerCaseTerm = term.toLowerCase();
-  if (IGNORED_TERMS.has(lowerCaseTerm)) return null;
+  if (IGNORED_TERMS.has(lowerCaseTerm) || /^\d+$/.test(term)) return null;
   return lowerCaseTerm.replace(/^(.{2,}[^s])s$/, '$1');
 }
 
@@ -19,19 +21,20 @@ export function createCategorySearch(categories) {
   });
   index.addAll(categories);
 
-  // From strict to loose: every word as typed so far, any whole word, then any misspelled word.
-  const strategies = [
-    { combineWith: 'AND', prefix: true },
-    { combineWith: 'OR' },
-    { combineWith: 'OR', fuzzy: (term) => (term.length >= MIN_FUZZY_TERM_LENGTH ? 1 : false) },
-  ];
+  function findMatches(searchText) {
+    const exactMatches = index.search(searchText, { combineWith: 'AND', prefix: true });
+    if (exactMatches.length > 0) return exactMatches;
+
+    // "Dell printer" has words from two categories, but "washing machine" is not a fax machine.
+    const words = searchText.split(/\s+/).filter(normalizeTerm);
+    const isEveryWordKnown = words.every((word) => index.search(word, FUZZY_OPTIONS).length > 0);
+    return isEveryWordKnown ? index.search(searchText, FUZZY_OPTIONS) : [];
+  }
 
   return function searchCategories(searchText) {
     if (!searchText.split(/\s+/).some(normalizeTerm)) return categories;
-    const results =
-      strategies
-        .map((options) => index.search(searchText, options))
-        .find((matches) => matches.length > 0) ?? [];
-    return results.map(({ id }) => categories.find((category) => category.id === id));
+    return findMatches(searchText).map(({ id }) =>
+      categories.find((category) => category.id === id),
+    );
   };
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { sizes, spacing } from '../../styles/theme';
 import { Logo } from '../common';
+import NotificationBell from '../notifications/NotificationBell';
 import { Text } from '../ui';
 
 // The header does not scroll, so a short window leaves the tagline out.
@@ -16,6 +17,7 @@ export default function HomeHeader() {
         <Text role="heading" variant="heading" color="onHeader" style={styles.brandName}>
           Respruce
         </Text>
+        <NotificationBell />
       </View>
       {screenHeight / fontScale >= TAGLINE_MIN_HEIGHT && (
         <View style={styles.tagline}>

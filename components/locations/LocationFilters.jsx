@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/theme';
 import { OfflineBanner, PositionNotice } from '../common';
-import { ChipGroup, SearchField } from '../ui';
+import { ChipGroup, Notice, SearchField } from '../ui';
 
 const FILTER_OPTIONS = [
   { value: false, label: 'All sites' },
@@ -26,6 +26,11 @@ export default function LocationFilters({ browser, query, trailing }) {
         />
         {trailing}
       </View>
+      {browser.isShowingNearbySites && (
+        <Notice
+          message={`There's no site in ${browser.searchText.trim()} yet. These are the closest.`}
+        />
+      )}
       {query.isError && <OfflineBanner query={query} />}
       {browser.positionProblem && !browser.searchText && (
         <PositionNotice

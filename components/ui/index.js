@@ -20,5 +20,6 @@ export { default as SectionTitle } from './SectionTitle';
 export { default as Skeleton } from './Skeleton';
 export { default as SpringPressable } from './SpringPressable';
 export { default as StatusPill } from './StatusPill';
+export { default as SwitchRow } from './SwitchRow';
 export { default as Text } from './Text';
 export { default as TextField } from './TextField';

@@ -41,3 +41,23 @@ test('no receipts', async ({ page }) => {
   await page.getByText('My receipts').click();
   await saveScreenshot(page, 'receipts/list-empty');
 });
+
+test('signed in', async ({ page }) => {
+  await openPreview(page, '/', { account: 'volunteer' });
+  await page.getByText('My Hours').waitFor();
+  await saveScreenshot(page, 'receipts/home-signed-in');
+  await page.getByText('Computers given').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'receipts/home-end');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await saveScreenshot(page, 'receipts/more-signed-in');
+  await page.getByText('My receipts').click();
+  await page
+    .getByRole('heading', { name: /tax year/ })
+    .first()
+    .waitFor();
+  await saveScreenshot(page, 'receipts/list');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await setDeviceState(page, { isOnline: false });
+  await page.getByText('My receipts').click();
+  await saveScreenshot(page, 'receipts/list-offline');
+});

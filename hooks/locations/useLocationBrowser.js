@@ -5,6 +5,7 @@ import { matchesLocation } from '../../utils/locationSearch';
 import { useNow } from '../useNow';
 import { usePermission } from '../usePermission';
 import { usePosition, useRequestPosition } from '../usePosition';
+import { useTownPosition } from './useTownPosition';
 
 /** Owns the Drop-off tab's search, filter and selection. */
 export function useLocationBrowser(allLocations) {
@@ -25,7 +26,11 @@ export function useLocationBrowser(allLocations) {
     [allLocations, now],
   );
   const matches = allLocations.filter((location) => matchesLocation(location, searchText));
-  const locations = (position ? sortByDistance(matches, position) : matches).filter(
+  // A town with no site of its own lists the sites closest to it.
+  const townPosition = useTownPosition(matches.length === 0 ? searchText.trim() : '');
+  const candidates = townPosition ? allLocations : matches;
+  const sortOrigin = townPosition ?? position;
+  const locations = (sortOrigin ? sortByDistance(candidates, sortOrigin) : candidates).filter(
     ({ id }) => !isOpenOnly || openIds.includes(id),
   );
 
@@ -61,7 +66,11 @@ export function useLocationBrowser(allLocations) {
     showsWholeState,
     selectLocation: (id) => setChoice({ id }),
     searchText,
-    setSearchText,
+    isShowingNearbySites: Boolean(townPosition),
+    setSearchText(text) {
+      setSearchText(text);
+      setChoice(null);
+    },
     isOpenOnly,
     setIsOpenOnly,
     clearFilters,

@@ -1,3 +1,4 @@
+import { appearance } from './appearance';
 import { appIcon } from './appIcon';
 import { backgroundTask } from './backgroundTask';
 import { files } from './files';
@@ -18,6 +19,7 @@ import { video } from './video';
 
 /** One adapter per native capability. Components get them from `useDevice`. */
 export const phoneDevice = {
+  appearance,
   appIcon,
   backgroundTask,
   files,
