@@ -9,14 +9,11 @@ export async function up(knex) {
 
     alter table sessions add column sign_in_method text not null default 'password'
       check (sign_in_method in ('password', 'code'));
-
-    create index users_name_order on users (lower(display_name), id) where deleted_at is null;
   `);
 }
 
 export async function down(knex) {
   await knex.raw(`
-    drop index users_name_order;
     alter table sessions drop column sign_in_method;
     drop table sign_in_codes;
   `);

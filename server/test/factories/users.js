@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { generateBadgeCode } from '../../src/features/badges/codes.js';
+import { setBadgePhoto } from '../../src/features/badges/photos.js';
 import { hashPassword } from '../../src/features/sessions/passwords.js';
 import { createSessionToken } from '../../src/features/sessions/tokens.js';
 import { generateToken } from '../../src/secrets.js';
+import { buildPhoto } from '../support/pickupRequests.js';
+
+export { closeAccount, replaceBadge } from '../../src/features/accounts/service.js';
 
 /** `overrides` holds column values, and may hold a `password` to sign in with. */
 export async function createUser({ database, clock }, { password, ...overrides } = {}) {
@@ -19,6 +23,11 @@ export async function createUser({ database, clock }, { password, ...overrides }
     })
     .returning('*');
   return user;
+}
+
+export async function createUserWithPhoto(context, overrides) {
+  const { id } = await createUser(context, overrides);
+  return setBadgePhoto(context, id, await buildPhoto().toBuffer());
 }
 
 /** Pass the returned `headers` to supertest's `set`. */

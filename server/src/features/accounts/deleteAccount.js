@@ -8,6 +8,7 @@ import { deletePickupData } from '../pickups/service.js';
 import { deleteSignInCode } from '../sessions/codes.js';
 import { revokeUserSessions } from '../sessions/tokens.js';
 import { detachShiftsFromAccount } from '../shifts/service.js';
+import { clearAuditNotes } from './auditNotes.js';
 import { updateUser } from './queries.js';
 import { assertNotLastStaff, runWithLockedUser } from './service.js';
 
@@ -28,6 +29,9 @@ const CLEARED_PROFILE = {
 export function deleteAccount(context, id) {
   return runWithLockedUser(context, id, async (transaction, user) => {
     await assertNotLastStaff(transaction, id);
+
+    // This comes first, because it finds the user's records by links that the next steps remove.
+    await clearAuditNotes(transaction, user);
 
     await detachShiftsFromAccount(transaction, id);
     await detachEquipmentRequestsFromAccount(transaction, id);

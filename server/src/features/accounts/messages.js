@@ -39,6 +39,18 @@ export function buildProfileChangedMessage(context, user) {
   });
 }
 
+/** Goes to `previousEmail` as well, so that a change that nobody asked for is noticed. */
+export function buildEmailChangedMessages(user, previousEmail) {
+  const message = buildAccountMessage(user, {
+    subject: `Your ${BRAND_NAME} e-mail address was changed`,
+    paragraphs: [
+      'Our staff moved your account to a new e-mail address and signed it out everywhere.',
+      "Sign in with the new address and we'll send a code there. If you didn't ask for this, please tell our staff.",
+    ],
+  });
+  return [message, { ...message, to: previousEmail }];
+}
+
 export function buildClosedMessage(user) {
   return buildAccountMessage(user, {
     subject: `Your ${BRAND_NAME} account is closed`,

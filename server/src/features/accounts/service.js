@@ -2,21 +2,31 @@ import { normalizeDisplayName } from '@respruce/rules';
 import { runInTransaction } from '../../context.js';
 import { Problem, requireRecord, STATUS_CONFLICT } from '../../http/problems.js';
 import { enqueueMessage } from '../../mail/jobs.js';
+import { decideApplications } from '../applications/queries.js';
 import { generateBadgeCode } from '../badges/codes.js';
+import { revokeUserSessions } from '../sessions/tokens.js';
 import {
   buildBadgeReplacedMessage,
   buildClosedMessage,
+  buildEmailChangedMessages,
   buildProfileChangedMessage,
   buildReopenedMessage,
   buildWelcomeMessage,
 } from './messages.js';
 import { parseEmail } from './parseEmail.js';
 import { EMAIL_TAKEN, LAST_STAFF_ACCOUNT } from './problems.js';
-import { insertUser, listActiveStaffIds, lockUser, updateUser } from './queries.js';
+import {
+  findUserByEmail,
+  insertUser,
+  listActiveStaffIds,
+  lockUser,
+  updateUser,
+} from './queries.js';
 
 /**
  * Creates an active account, queues its welcome message unless `sendEmail` is false, and returns
- * the user row. Throws invalid_email or email_taken.
+ * the user row. A waiting application from the address counts as approved.
+ * Throws invalid_email or email_taken.
  */
 export function inviteUser(context, { displayName, email, role }, { sendEmail = true } = {}) {
   return runInTransaction(context, async (transaction) => {
@@ -29,6 +39,7 @@ export function inviteUser(context, { displayName, email, role }, { sendEmail = 
       createdAt: context.clock.now(),
     });
     if (!user) throw new Problem(EMAIL_TAKEN, 'email belongs to an existing account');
+    await decideApplications(transaction, { email: user.email }, { status: 'approved' });
     if (sendEmail) await enqueueMessage(transaction, buildWelcomeMessage(context, user));
     return user;
   });
@@ -65,6 +76,22 @@ export function updateProfile(context, id, { displayName, role }) {
     if (role !== 'staff') await assertNotLastStaff(transaction, user.id);
     const updatedUser = await updateUser(transaction, { id }, changes);
     await enqueueMessage(transaction, buildProfileChangedMessage(context, updatedUser));
+    return updatedUser;
+  });
+}
+
+/** Moves the account to another address. Whoever had the old one loses every way to sign in. */
+export function changeEmail(context, id, newEmail) {
+  return runWithLockedUser(context, id, async (transaction, user) => {
+    const email = parseEmail(newEmail);
+    if (await findUserByEmail(transaction, email)) {
+      throw new Problem(EMAIL_TAKEN, 'newEmail belongs to an existing account');
+    }
+    const updatedUser = await updateUser(transaction, { id }, { email, passwordHash: null });
+    await revokeUserSessions(transaction, id);
+    for (const message of buildEmailChangedMessages(updatedUser, user.email)) {
+      await enqueueMessage(transaction, message);
+    }
     return updatedUser;
   });
 }
