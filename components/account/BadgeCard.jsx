@@ -58,10 +58,12 @@ export default function BadgeCard({ user }) {
     <Card style={styles.card}>
       <View style={[styles.band, { paddingBottom: avatarSize / 2 + spacing.sm }]}>
         {isActive && <HeaderBackground />}
-        <Logo isOnHeader={isActive} size={28} />
-        <Text variant="label" color={bandTextColor} style={styles.brandName}>
-          Respruce
-        </Text>
+        <View style={styles.brand}>
+          <Logo isOnHeader={isActive} size={28} />
+          <Text variant="label" color={bandTextColor}>
+            Respruce
+          </Text>
+        </View>
         <Text variant="caption" color={bandTextColor}>
           Since {getJoinYear(user)}
         </Text>
@@ -99,7 +101,7 @@ const createStyles = ({ colors, tints }) => ({
     padding: spacing.lg,
     backgroundColor: tints.neutral.fill,
   },
-  brandName: { flexGrow: 1 },
+  brand: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   body: {
     alignItems: 'center',
     gap: spacing.sm,

@@ -50,15 +50,7 @@ export default function BadgePhotoCard({ user }) {
       {Boolean(user.photoUrl) && (
         <Button {...buttonProps} variant="text" label="Remove photo" onPress={photo.removePhoto} />
       )}
-      {photo.isCameraDenied && (
-        <Notice
-          tint="warning"
-          icon="camera-off-outline"
-          title="Camera is off"
-          message="Allow the camera to take a photo, or choose one you already have."
-          action={{ label: 'Open system settings', onPress: photo.openSettings }}
-        />
-      )}
+      {photo.pickerNotice && <Notice {...photo.pickerNotice} />}
       {photo.error && (
         <Notice
           tint="error"

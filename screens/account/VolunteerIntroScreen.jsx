@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import SignedOutNotice from '../../components/account/SignedOutNotice';
 import { Screen, ScreenScrollView } from '../../components/common';
@@ -37,7 +38,8 @@ const BENEFITS = [
   },
 ];
 
-export default function VolunteerIntroScreen({ navigation }) {
+export default function VolunteerIntroScreen() {
+  const navigation = useNavigation();
   const { data: organization, refetch } = useOrganization();
   const { screenHeight } = useLayout();
 
