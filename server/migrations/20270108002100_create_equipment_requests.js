@@ -21,6 +21,10 @@ export async function up(knex) {
     create index on equipment_requests (user_id, created_at, id);
     create index on equipment_requests (status, created_at, id);
     create index on equipment_requests (created_at, id);
+
+    create extension if not exists pg_trgm;
+    create index on equipment_requests using gin (org gin_trgm_ops, item_type gin_trgm_ops)
+      with (fastupdate = off);
   `);
 }
 
