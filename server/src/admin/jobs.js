@@ -1,7 +1,9 @@
+import { deleteExpiredUploads } from './imports/uploads.js';
 import { compactDailyTotals } from './reports/totals.js';
 
 export const adminJobs = [
   { name: 'compact_daily_totals', schedule: '40 * * * *', run: compactDailyTotals },
+  { name: 'delete_expired_import_uploads', schedule: '30 * * * *', run: deleteExpiredUploads },
   {
     name: 'delete_expired_admin_sessions',
     schedule: '20 * * * *',

@@ -9,6 +9,7 @@ import { createErrorPageHandler, rejectUnknownPath } from './errorPages.js';
 import { createEventAdminRouter } from './events/routes.js';
 import { createFaqAdminRouter } from './faq/routes.js';
 import { parseMultipartForm, parseUrlEncodedForm, rejectNulCharacters } from './forms/parsers.js';
+import { createImportAdminRouter } from './imports/routes.js';
 import { createLocationAdminRouter } from './locations/routes.js';
 import { createNavigationLoader } from './navigation.js';
 import { createPeopleAdminRouter } from './people/routes.js';
@@ -49,6 +50,7 @@ export function createAdminRouter(context) {
     createEquipmentAdminRouter(context),
     createEventAdminRouter(context),
     createFaqAdminRouter(context),
+    createImportAdminRouter(context),
     createLocationAdminRouter(context),
     createPeopleAdminRouter(context),
     createPickupAdminRouter(context),

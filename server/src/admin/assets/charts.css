@@ -11,6 +11,7 @@
   grid-auto-flow: column;
   align-items: end;
   gap: 1.5%;
+  min-height: 13rem;
   container-type: inline-size;
 }
 

@@ -8,6 +8,10 @@
   color: inherit;
 }
 
+.card + .card {
+  margin-top: 0;
+}
+
 .card-heading {
   padding: 20px 20px 0;
 }
@@ -248,6 +252,7 @@
 }
 
 .empty-state {
+  margin-block: auto;
   padding: 32px 20px;
   text-align: center;
 }

@@ -216,6 +216,10 @@ input.form-control[autocomplete='one-time-code'] {
   column-gap: 8px;
 }
 
+.item-line > :nth-child(2) .field-error {
+  width: 15rem;
+}
+
 @container (max-width: 39.99rem) {
   .item-line > :is(:first-child, :last-child) {
     grid-column: 1 / -1;

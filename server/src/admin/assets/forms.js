@@ -14,6 +14,9 @@ function validateFileSize(input) {
 function canSubmit(form) {
   if (form.ariaBusy === 'true') return false;
   if (![...form.querySelectorAll('[data-max-megabytes]')].every(validateFileSize)) return false;
+  // A half-typed date or time would be sent as an empty field.
+  const incompleteInput = [...form.elements].find(({ validity }) => validity.badInput);
+  if (incompleteInput) return incompleteInput.reportValidity();
   return !form.dataset.confirm || window.confirm(form.dataset.confirm);
 }
 
@@ -24,6 +27,8 @@ document.addEventListener('submit', (event) => {
     event.preventDefault();
     return;
   }
+  // A submission into a frame leaves this page in place.
+  if (event.submitter?.formTarget) return;
   form.ariaBusy = 'true';
   hasUnsavedChanges = false;
 });

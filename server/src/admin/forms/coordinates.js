@@ -16,7 +16,13 @@ export function formatCoordinates({ lat, lng }) {
   return lat == null ? '' : `${formatDegrees(lat)}, ${formatDegrees(lng)}`;
 }
 
-export function isInServiceArea({ lat, lng }) {
+/** Returns why a point cannot be used, in words for staff, or null. */
+export function getCoordinatesError({ lat, lng }) {
   const { south, north, west, east } = SERVICE_STATE.bounds;
-  return lat >= south && lat <= north && lng >= west && lng <= east;
+  if (lat < south || lat > north || lng < west || lng > east) {
+    return `That point is outside ${SERVICE_STATE.name}. Put the latitude first, and keep the minus sign on the longitude.`;
+  }
+  // Two decimals, which a spreadsheet may round to, can be 700 m off.
+  const isRounded = [lat, lng].every((degrees) => Number(degrees.toFixed(2)) === degrees);
+  return isRounded ? 'These coordinates are rounded too much. Use four decimals or more.' : null;
 }

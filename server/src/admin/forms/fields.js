@@ -1,10 +1,11 @@
 // zod schemas for the strings that HTML forms send, with messages written for staff.
-import { isLocalDate, isValidEmail, normalizeEmail, SERVICE_STATE } from '@respruce/rules';
+import { isLocalDate, isValidEmail, normalizeEmail } from '@respruce/rules';
 import { z } from 'zod';
-import { isInServiceArea, parseCoordinates } from './coordinates.js';
+import { getCoordinatesError, parseCoordinates } from './coordinates.js';
 import { MEGABYTE } from './parsers.js';
 
 const REQUIRED_MESSAGE = 'Fill this in.';
+const PARSED_TEXT_MAX_LENGTH = 2000;
 
 function formatNumber(value) {
   return value.toLocaleString('en-US');
@@ -39,6 +40,13 @@ export const fields = {
       .optional()
       .transform((value) => value ?? blankValue),
 
+  /** Gives what `parseText` returns, and fails with `message` when that is null or undefined. */
+  parsed: (parseText, message) =>
+    createStringSchema(message)
+      .max(PARSED_TEXT_MAX_LENGTH, message)
+      .transform((text) => parseText(text))
+      .refine((value) => value != null, { error: message, abort: true }),
+
   email: () =>
     createCheckedSchema(isValidEmail, 'Enter an e-mail address like name@example.org.').transform(
       normalizeEmail,
@@ -71,12 +79,11 @@ export const fields = {
 
   /** Gives `{ lat, lng }` from what a map's "copy coordinates" action produces. */
   coordinates: () =>
-    createCheckedSchema(parseCoordinates, 'Enter latitude and longitude, like 43.6770, -70.3712.')
-      .transform(parseCoordinates)
-      .refine(
-        isInServiceArea,
-        `That point is outside ${SERVICE_STATE.name}. Put the latitude first, and keep the minus sign on the longitude.`,
-      ),
+    fields
+      .parsed(parseCoordinates, 'Enter latitude and longitude, like 43.6770, -70.3712.')
+      .refine((point) => !getCoordinatesError(point), {
+        error: ({ input }) => getCoordinatesError(input),
+      }),
 
   /** Gives `{ buffer, originalname }`. */
   file: (maxBytes) =>

@@ -32,14 +32,15 @@ export function parseMultipartForm(request, response, next) {
   });
 }
 
-export function containsNul(value) {
+function containsNul(value) {
   if (typeof value === 'string') return value.includes('\0');
   return Object.values(value ?? {}).some(containsNul);
 }
 
 /** PostgreSQL cannot store or compare text that holds a NUL character. */
 export function rejectNulCharacters(request, _response, next) {
-  if (request.url.includes('%00') || containsNul(request.body)) {
+  const fileNames = request.files?.map(({ originalname }) => originalname);
+  if (request.url.includes('%00') || containsNul([request.body, fileNames])) {
     throw new Problem(INVALID_REQUEST, 'the URL and form must not contain a NUL character');
   }
   next();

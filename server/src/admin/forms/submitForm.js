@@ -17,15 +17,20 @@ function formatFieldName([name = '', ...keys]) {
   return name + keys.map((key) => `[${key}]`).join('');
 }
 
-/** Validates the fields and uploaded files of `request` with a zod schema. Throws FormError. */
-export function parseForm({ body, files = [], oversizedFieldName }, schema) {
-  if (oversizedFieldName) throw new FormError({ [oversizedFieldName]: 'That file is too large.' });
-  const filesByName = Object.fromEntries(files.map((file) => [file.fieldname, file]));
-  const { data, error } = schema.safeParse({ ...body, ...filesByName });
+/** Validates `values` with a zod schema. Throws FormError with the first message of each field. */
+export function parseFields(schema, values) {
+  const { data, error } = schema.safeParse(values);
   if (!error) return data;
   const errors = {};
   for (const { path, message } of error.issues) errors[formatFieldName(path)] ??= message;
   throw new FormError(errors);
+}
+
+/** Like `parseFields`, for the fields and uploaded files of a request. */
+export function parseForm({ body, files = [], oversizedFieldName }, schema) {
+  if (oversizedFieldName) throw new FormError({ [oversizedFieldName]: 'That file is too large.' });
+  const filesByName = Object.fromEntries(files.map((file) => [file.fieldname, file]));
+  return parseFields(schema, { ...body, ...filesByName });
 }
 
 /**

@@ -8,12 +8,12 @@ import { toHoursFields, WEEKLY_HOURS_SCHEMA } from './weeklyHours.js';
 export const LOCATION_TEXT_SCHEMA = z.object({
   name: fields.line(120),
   address: fields.line(ADDRESS_MAX_LENGTH),
-  coordinates: fields.optional(fields.coordinates()),
   notes: fields.optional(fields.text(1000), ''),
   placeId: fields.optional(fields.line(300)),
 });
 
 export const LOCATION_SCHEMA = LOCATION_TEXT_SCHEMA.extend({
+  coordinates: fields.optional(fields.coordinates()),
   donationHours: WEEKLY_HOURS_SCHEMA,
   storeHours: WEEKLY_HOURS_SCHEMA,
   closedDates: fields

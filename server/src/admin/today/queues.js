@@ -1,7 +1,10 @@
-import { formatCount, getLocalDate } from '@respruce/rules';
+import { DAY_MS, formatCount, getLocalDate } from '@respruce/rules';
 
 // Counting stops here, so that a long backlog does not slow every page.
 const MAX_SHOWN_COUNT = 99;
+
+// Some donors never give an address, so the reminder to issue their receipt ends.
+const RECEIPT_REMINDER_DAYS = 30;
 
 /** The records that wait for staff. `selectRecords` must be answerable from an index. */
 const QUEUES = [
@@ -26,6 +29,19 @@ const QUEUES = [
       database('pickups')
         .where({ status: 'scheduled' })
         .where('scheduledDate', '<=', getLocalDate(clock.now())),
+  },
+  {
+    section: 'pickups',
+    noun: 'pickup',
+    predicate: 'without a receipt',
+    icon: 'receipt-text-outline',
+    tone: 'copper',
+    action: { label: 'Issue', href: '/admin/pickups?status=needs_receipt' },
+    sinceColumn: 'completedDate',
+    selectRecords: ({ database, clock }) =>
+      database('pickups')
+        .where({ status: 'completed', receiptId: null, anonymizedAt: null })
+        .where('completedDate', '>', getLocalDate(clock.now() - RECEIPT_REMINDER_DAYS * DAY_MS)),
   },
   {
     section: 'shifts',

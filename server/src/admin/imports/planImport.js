@@ -1,0 +1,100 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { formatCount } from '@respruce/rules';
+import { createFileProblem } from '../csv/decodeText.js';
+import { readCsv } from '../csv/readCsv.js';
+import { FormError } from '../forms/submitForm.js';
+import { readJson } from './readJson.js';
+
+const IMPORT_MAX_ROW_COUNT = 25_000;
+
+const ROWS_PER_TASK = 200;
+const QUOTED_VALUE_MAX_LENGTH = 60;
+const EMPTY_CELL_PATTERN = /^(#?n\/a|null|\p{Dash}+)$/iu;
+const FORMULA_ERROR_PATTERN = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|ERROR!|#{2,})$/;
+
+/**
+ * What an import would do with one row.
+ *
+ * @typedef {object} PlannedRow
+ * @property {number} rowNumber
+ * @property {'new' | 'replaced' | 'skipped' | 'invalid'} status
+ * @property {string[]} [errors] For an invalid row.
+ * @property {string[]} [cells] The preview's cells.
+ * @property {string} [note]
+ * @property {object} [record] What the importer's `saveRecords` receives.
+ */
+
+/** Returns `{ rows, ignoredHeaders }`, or throws the Problem `unreadable_file`. */
+export function readImportFile({ format, columns }, buffer) {
+  const file = format === 'CSV' ? readCsv(buffer, columns) : readJson(buffer, columns);
+  if (file.rows.length > IMPORT_MAX_ROW_COUNT) {
+    throw createFileProblem(
+      `This file has more than ${formatCount(IMPORT_MAX_ROW_COUNT, 'row')}. Split it and import each part.`,
+    );
+  }
+  return file;
+}
+
+/** Empties the cells that hold a placeholder such as "N/A", and refuses a failed formula. */
+function cleanValues(values) {
+  const entries = Object.entries(values).map(([key, value]) => {
+    if (typeof value !== 'string') return [key, value];
+    if (FORMULA_ERROR_PATTERN.test(value)) {
+      throw new FormError({ [key]: 'The spreadsheet shows an error in this cell.' });
+    }
+    return [key, EMPTY_CELL_PATTERN.test(value) ? '' : value];
+  });
+  return Object.fromEntries(entries);
+}
+
+function describeErrors({ errors }, columns, values) {
+  return Object.entries(errors).map(([name, message]) => {
+    if (!name) return message;
+    const label = columns.find(({ key }) => key === name)?.label ?? name;
+    const text = typeof values[name] === 'string' && values[name].slice(0, QUOTED_VALUE_MAX_LENGTH);
+    return text ? `${label} “${text}”: ${message}` : `${label}: ${message}`;
+  });
+}
+
+/**
+ * Decides what importing a file would do, and changes nothing. An importer's `createRowPlanner`
+ * loads what the rows refer to, and returns a function that plans one row or throws FormError.
+ *
+ * @returns {Promise<{ rows: PlannedRow[], ignoredHeaders: string[] }>}
+ */
+export async function planImport(context, importer, buffer) {
+  const { rows, ignoredHeaders } = readImportFile(importer, buffer);
+  const planRow = await importer.createRowPlanner(context, rows);
+  const plannedRows = [];
+  for (const [index, { rowNumber, values }] of rows.entries()) {
+    if (index % ROWS_PER_TASK === 0) await yieldToEventLoop();
+    try {
+      plannedRows.push({ rowNumber, ...(await planRow(cleanValues(values), rowNumber)) });
+    } catch (error) {
+      if (!(error instanceof FormError)) throw error;
+      const errors = describeErrors(error, importer.columns, values);
+      plannedRows.push({ rowNumber, status: 'invalid', errors });
+    }
+  }
+  return { rows: plannedRows, ignoredHeaders };
+}
+
+/**
+ * Creates a function that returns a note when a row repeats an earlier one with the same key, and
+ * throws FormError when the two disagree.
+ */
+export function createDuplicateDetector(keyDescription) {
+  const rowsByKey = new Map();
+  return function detectDuplicate(key, rowNumber, record) {
+    const content = JSON.stringify(record);
+    const earlierRow = rowsByKey.get(key);
+    if (!earlierRow) {
+      rowsByKey.set(key, { rowNumber, content });
+      return null;
+    }
+    if (earlierRow.content === content) return `Same as row ${earlierRow.rowNumber}`;
+    throw new FormError({
+      '': `Row ${earlierRow.rowNumber} has the same ${keyDescription} with other details. Keep one of the two.`,
+    });
+  };
+}

@@ -1,0 +1,108 @@
+import { formatCount } from '@respruce/rules';
+import { z } from 'zod';
+import { CSV_MAX_BYTES } from '../csv/readCsv.js';
+import { sendCsv } from '../csv/sendCsv.js';
+import { fields } from '../forms/fields.js';
+import { MEGABYTE } from '../forms/parsers.js';
+import { buildFailedForm, FormError, parseForm, submitForm } from '../forms/submitForm.js';
+import { createSectionRouter } from '../sectionRouter.js';
+import { hoursImporter } from './hours.js';
+import { locationImporter } from './locations.js';
+import { peopleImporter } from './people.js';
+import { planImport, readImportFile } from './planImport.js';
+import { ratingImporter } from './ratings.js';
+import { deleteUpload, insertUpload, requireUpload } from './uploads.js';
+
+const IMPORTERS = [locationImporter, peopleImporter, hoursImporter, ratingImporter];
+
+const UPLOAD_SCHEMA = z.object({ file: fields.file(CSV_MAX_BYTES) });
+const CONFIRMATION_SCHEMA = z.object({ sendEmail: fields.checkbox() });
+
+function sendTemplate(response, { key, columns, jsonTemplate }) {
+  if (jsonTemplate) {
+    return response.attachment(`${key}-template.json`).send(JSON.stringify(jsonTemplate, null, 2));
+  }
+  const cellGetters = columns
+    .filter(({ example }) => example)
+    .map(({ label, example }) => [label, () => example]);
+  return sendCsv(response, `${key}-template.csv`, Object.fromEntries(cellGetters), [{}]);
+}
+
+async function planUpload(context, importer, uploadId) {
+  const upload = await requireUpload(context, importer.key, uploadId);
+  const { rows, ignoredHeaders } = await planImport(context, importer, upload.content);
+  return {
+    fileName: upload.fileName,
+    ignoredHeaders,
+    rows,
+    invalidRows: rows.filter(({ status }) => status === 'invalid'),
+    records: rows.flatMap(({ record }) => record ?? []),
+  };
+}
+
+/** Plans the file again under a lock, since the records may have changed after the preview. */
+async function runImport(transaction, importer, uploadId, options) {
+  await transaction.database.raw("select pg_advisory_xact_lock(hashtext('admin_import'))");
+  const { fileName, invalidRows, records } = await planUpload(transaction, importer, uploadId);
+  if (invalidRows.length > 0) throw new FormError({ '': 'Nothing was imported.' });
+  await importer.saveRecords(transaction, records, { ...options, fileName });
+  await deleteUpload(transaction, uploadId);
+  return {
+    summary: `Imported ${formatCount(records.length, ...importer.nouns)} from ${fileName}`,
+    path: importer.listPath,
+  };
+}
+
+function createImporterRouter(context, importer) {
+  const router = createSectionRouter();
+  const path = `/imports/${importer.key}`;
+
+  function renderUploadPage(response, form) {
+    response.render('imports/upload', { importer, form, maxMegabytes: CSV_MAX_BYTES / MEGABYTE });
+  }
+
+  async function renderPreview(request, response, form) {
+    const plan = await planUpload(context, importer, request.params.id);
+    response.render('imports/preview', { importer, form, ...plan });
+  }
+
+  router.get(path, (_request, response) => renderUploadPage(response));
+
+  router.get(`${path}/template`, (_request, response) => sendTemplate(response, importer));
+
+  router.post(path, async (request, response) => {
+    try {
+      const { file } = parseForm(request, UPLOAD_SCHEMA);
+      // An unreadable file is refused here, beside its field, and never stored.
+      readImportFile(importer, file.buffer);
+      const uploadId = await insertUpload(context, importer.key, file);
+      response.redirect(303, `/admin${path}/${uploadId}`);
+    } catch (error) {
+      renderUploadPage(response, buildFailedForm(request, error, { unreadable_file: 'file' }));
+    }
+  });
+
+  router.get(`${path}/:id`, (request, response) => renderPreview(request, response));
+
+  router.post(`${path}/:id`, (request, response) =>
+    submitForm(context, request, {
+      schema: CONFIRMATION_SCHEMA,
+      renderForm: (form) => renderPreview(request, response, form),
+      save: (transaction, { sendEmail }) =>
+        runImport(transaction, importer, request.params.id, {
+          sendEmail,
+          staffId: request.user.id,
+        }),
+    }),
+  );
+
+  return router;
+}
+
+export function createImportAdminRouter(context) {
+  return createSectionRouter()
+    .get('/imports', (_request, response) => {
+      response.render('imports/index', { importers: IMPORTERS });
+    })
+    .use(IMPORTERS.map((importer) => createImporterRouter(context, importer)));
+}
