@@ -132,7 +132,8 @@ describe('imported people', () => {
   it('can have first and last names in two columns', async () => {
     await importFile(staff, 'people', 'Last name,First name,Email\nDyer,Eli,eli@example.org');
 
-    expect(await server.database('users').pluck('displayName')).toContain('Eli Dyer');
+    const user = await server.database('users').where({ email: 'eli@example.org' }).first();
+    expect(user.displayName).toBe('Eli Dyer');
   });
 
   it('cannot share an address', async () => {
@@ -185,6 +186,12 @@ describe('imported hours', () => {
 });
 
 describe('imported ratings', () => {
+  it('are marked in the preview when they replace stored ones', async () => {
+    await importFile(staff, 'ratings', FILES.ratings);
+
+    expect((await previewImport(staff, 'ratings', FILES.ratings)).text).toContain('Replaces');
+  });
+
   it("replace the site's earlier rating", async () => {
     const { id } = await createLocation(server, { placeId: 'bayside' });
     await importFile(staff, 'ratings', FILES.ratings);

@@ -27,20 +27,18 @@ function postLocation(overrides, id = 'new') {
 
 async function insertAddressPoint() {
   const streetKey = 'tidewater street';
-  const [{ id: streetId }] = await server
-    .database('streets')
-    .insert(
-      {
-        streetKey,
-        baseKey: 'tidewater',
-        name: 'Tidewater Street',
-        cityKey: 'portland',
-        municipalityKey: 'portland',
-        city: 'Portland',
-        postcode: '04101',
-      },
-      'id',
-    );
+  const [{ id: streetId }] = await server.database('streets').insert(
+    {
+      streetKey,
+      baseKey: 'tidewater',
+      name: 'Tidewater Street',
+      cityKey: 'portland',
+      municipalityKey: 'portland',
+      city: 'Portland',
+      postcode: '04101',
+    },
+    'id',
+  );
   await server
     .database('addressPoints')
     .insert({ houseNumber: '48', streetKey, streetId, lat: 43.6571, lng: -70.2554 });

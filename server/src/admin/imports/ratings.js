@@ -86,7 +86,8 @@ const PLACE_RATING_SCHEMA = z.object({
 });
 
 async function createRowPlanner({ database }) {
-  const storedPlaceIds = new Set(await database('placeRatings').pluck('placeId'));
+  const storedRatings = await database('placeRatings').select('placeId');
+  const storedPlaceIds = new Set(storedRatings.map(({ placeId }) => placeId));
   const locations = await database('locations').select('placeId', 'name');
   const detectDuplicate = createDuplicateDetector('placeId');
 

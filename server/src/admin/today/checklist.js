@@ -4,11 +4,9 @@ import { getOrganization, getWarehouse } from '../../features/organization/queri
 
 /** Lists the set-up steps, each with `isDone`. */
 export async function listSetupSteps(context) {
-  const [organization, activeLocation, firstUserIds] = await Promise.all([
-    getOrganization(context),
-    context.database('locations').where({ active: true }).first('id'),
-    selectUsers(context).limit(2).pluck('id'),
-  ]);
+  const organization = await getOrganization(context);
+  const activeLocation = await context.database('locations').where({ active: true }).first('id');
+  const firstUserIds = await selectUsers(context).limit(2).pluck('id');
   return [
     {
       label: 'Enter your receipt details',
