@@ -56,6 +56,15 @@ export async function updateShift({ database }, shift, changes) {
   return row;
 }
 
+/** Returns the shift, or undefined if it was already marked or no longer needs review. */
+export async function markAutoCloseNotified({ database, clock }, id) {
+  const [row] = await database('shifts')
+    .where({ id, needsReview: true, autoCloseNotifiedAt: null })
+    .update({ autoCloseNotifiedAt: clock.now() })
+    .returning('*');
+  return row;
+}
+
 /** Returns false if an action with this id exists. */
 export async function insertClockAction({ database }, action) {
   const rows = await database('clockActions')
