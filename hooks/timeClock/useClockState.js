@@ -1,6 +1,6 @@
 import { addDaysToLocalDate, getAutoCloseTime, getInstant, getLocalDate } from '@respruce/rules';
 import { focusManager, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { syncClockQueue } from '../../services/clockQueue';
 import { buildClockState, getTimesheetQueryOptions } from '../../services/clockState';
 import { useClockQueueStore } from '../../stores/clockQueueStore';
@@ -19,7 +19,7 @@ function getNextChangeMs(openShift, now) {
 export function useClockState() {
   const userId = useSessionUser()?.id;
   const query = useQuery({ ...getTimesheetQueryOptions(userId), enabled: Boolean(userId) });
-  const { data: timesheet, error, dataUpdatedAt, isFetching } = query;
+  const { data: timesheet, error, dataUpdatedAt, isFetching, refetch: refetchTimesheet } = query;
   const pendingEntries = useClockQueueStore((state) => state.pendingEntries);
   const [now, setNow] = useState(() => new Date());
 
@@ -40,6 +40,6 @@ export function useClockState() {
 
   useEffect(() => focusManager.subscribe(() => setNow(new Date())), []);
 
-  const refetch = () => Promise.all([syncClockQueue(), query.refetch()]);
+  const refetch = useCallback((options) => Promise.all([syncClockQueue(), refetchTimesheet(options)]), [refetchTimesheet]);
   return { data, error, dataUpdatedAt, isFetching, refetch };
 }

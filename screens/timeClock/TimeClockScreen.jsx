@@ -1,5 +1,52 @@
-import { Screen } from '../../components/common';
+import { QueryContent, Screen, ScreenScrollView } from '../../components/common';
+import AutoCloseNotice from '../../components/timeClock/AutoCloseNotice';
+import ClockCard from '../../components/timeClock/ClockCard';
+import HoursSkeleton from '../../components/timeClock/HoursSkeleton';
+import PeriodTotals from '../../components/timeClock/PeriodTotals';
+import RefusedShiftCard from '../../components/timeClock/RefusedShiftCard';
+import TwoColumns from '../../components/timeClock/TwoColumns';
+import VolunteerLinks from '../../components/timeClock/VolunteerLinks';
+import { useClockState } from '../../hooks/timeClock/useClockState';
+import { useRefusedShifts } from '../../hooks/timeClock/useRefusedShifts';
+import { useOrganization } from '../../hooks/useOrganization';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { sizes } from '../../styles/theme';
 
 export default function TimeClockScreen() {
-  return <Screen title="Time clock" />;
+  const query = useClockState();
+  const organizationQuery = useOrganization();
+  const refusals = useRefusedShifts();
+  const latestShift = query.data?.recentShifts[0];
+  useRefetchOnFocus(query);
+
+  return (
+    <Screen title="Time clock" subtitle={organizationQuery.data?.warehouse?.name}>
+      <QueryContent query={query} skeleton={<HoursSkeleton />} maxWidth={sizes.wideContentWidth}>
+        {(clockState) => (
+          <ScreenScrollView
+            maxWidth={sizes.wideContentWidth}
+            onRefresh={() => Promise.all([query.refetch(), organizationQuery.refetch()])}
+          >
+            <TwoColumns
+              primary={
+                <>
+                  {refusals.map((refusal) => (
+                    <RefusedShiftCard key={refusal.shiftId} refusal={refusal} />
+                  ))}
+                  {latestShift?.needsReview && refusals.length === 0 && <AutoCloseNotice shift={latestShift} />}
+                  <ClockCard clockState={clockState} />
+                </>
+              }
+              secondary={
+                <>
+                  <PeriodTotals clockState={clockState} />
+                  <VolunteerLinks allTimeMinutes={clockState.allTimeMinutes} />
+                </>
+              }
+            />
+          </ScreenScrollView>
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useShiftIdsInCorrection } from '../../hooks/timeClock/useCorrections';
+import { useSessionUser } from '../../hooks/useSession';
+import { EmptyState } from '../common';
+import { RowGroup, Text } from '../ui';
+import ShiftRow from './ShiftRow';
+
+export default function ShiftList({ shifts }) {
+  const { navigate } = useNavigation();
+  const isAccountActive = useSessionUser()?.accountStatus === 'active';
+  const shiftIdsInCorrection = useShiftIdsInCorrection();
+
+  if (shifts.length === 0) {
+    return (
+      <EmptyState
+        message="You have no shifts in this month."
+        action={{
+          label: 'Open the time clock',
+          onPress: () => navigate('Tabs', { screen: 'Volunteer' }, { pop: true }),
+        }}
+      />
+    );
+  }
+
+  function createCorrectionHandler(shift) {
+    if (!isAccountActive || shift.isPending || shift.status === 'open') return undefined;
+    return () => navigate('CorrectionRequest', { shiftId: shift.id });
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {shifts.map((shift) => (
+          <ShiftRow
+            key={shift.id}
+            shift={shift}
+            hasPendingCorrection={shiftIdsInCorrection.includes(shift.id)}
+            onRequestCorrection={createCorrectionHandler(shift)}
+          />
+        ))}
+      </RowGroup>
+      {isAccountActive && (
+        <Text variant="caption" color="secondaryText" align="center">
+          Wrong times? Tap a shift to request a correction.
+        </Text>
+      )}
+    </>
+  );
+}
