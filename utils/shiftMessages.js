@@ -1,4 +1,8 @@
-import { AUTO_CLOSE_AFTER_HOURS, CLOCK_ACTION_MAX_AGE_HOURS, SHIFT_MAX_HOURS } from '@respruce/rules';
+import {
+  AUTO_CLOSE_AFTER_HOURS,
+  CLOCK_ACTION_MAX_AGE_HOURS,
+  SHIFT_MAX_HOURS,
+} from '@respruce/rules';
 
 /** The user's wording for the problem codes of clock actions and correction requests. */
 export const SHIFT_MESSAGES = {

@@ -6,9 +6,24 @@ import { StatusTimeline } from '../common';
 import { Card, StatusPill, Text } from '../ui';
 
 const STATUSES = {
-  pending: { label: 'Pending', tint: 'warning', stepTitle: 'Waiting for our staff', stepState: 'upcoming' },
-  approved: { label: 'Approved', tint: 'green', stepTitle: 'Your hours were updated', stepState: 'done' },
-  declined: { label: 'Declined', tint: 'error', stepTitle: 'Your hours were not changed', stepState: 'stopped' },
+  pending: {
+    label: 'Pending',
+    tint: 'warning',
+    stepTitle: 'Waiting for our staff',
+    stepState: 'upcoming',
+  },
+  approved: {
+    label: 'Approved',
+    tint: 'green',
+    stepTitle: 'Your hours were updated',
+    stepState: 'done',
+  },
+  declined: {
+    label: 'Declined',
+    tint: 'error',
+    stepTitle: 'Your hours were not changed',
+    stepState: 'stopped',
+  },
 };
 
 function formatCaption(instant, note) {
@@ -21,8 +36,16 @@ export default function CorrectionCard({ correction }) {
   const { label, tint, stepTitle, stepState } = STATUSES[correction.status];
   const { netMinutes } = buildShiftTimes(correction.clockIn, correction.clockOut);
   const steps = [
-    { title: 'You asked', state: 'done', caption: formatCaption(correction.createdAt, correction.reason) },
-    { title: stepTitle, state: stepState, caption: formatCaption(correction.decidedAt, correction.decisionNote) },
+    {
+      title: 'You asked',
+      state: 'done',
+      caption: formatCaption(correction.createdAt, correction.reason),
+    },
+    {
+      title: stepTitle,
+      state: stepState,
+      caption: formatCaption(correction.decidedAt, correction.decisionNote),
+    },
   ];
 
   return (
@@ -45,5 +68,11 @@ export default function CorrectionCard({ correction }) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: spacing.xs },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
 });

@@ -27,7 +27,12 @@ export default function TimeField({ control, name, rules, label }) {
       onBlur={onBlur}
       trailing={
         <View style={styles.periods}>
-          <ChipGroup label={`${label}, AM or PM`} options={PERIOD_OPTIONS} value={value.period} onChange={(period) => onChange({ ...value, period })} />
+          <ChipGroup
+            label={`${label}, AM or PM`}
+            options={PERIOD_OPTIONS}
+            value={value.period}
+            onChange={(period) => onChange({ ...value, period })}
+          />
         </View>
       }
     />

@@ -40,7 +40,12 @@ export default function MonthPicker({ month, firstMonth, lastMonth, onChange }) 
 
   return (
     <View style={styles.picker}>
-      <IconButton icon="chevron-left" label="Previous month" disabled={month <= firstMonth} onPress={() => onChange(addMonthsToLocalMonth(month, -1))} />
+      <IconButton
+        icon="chevron-left"
+        label="Previous month"
+        disabled={month <= firstMonth}
+        onPress={() => onChange(addMonthsToLocalMonth(month, -1))}
+      />
       <Menu
         visible={isMenuOpen}
         anchor={menuButton}
@@ -58,7 +63,12 @@ export default function MonthPicker({ month, firstMonth, lastMonth, onChange }) 
           />
         ))}
       </Menu>
-      <IconButton icon="chevron-right" label="Next month" disabled={month >= lastMonth} onPress={() => onChange(addMonthsToLocalMonth(month, 1))} />
+      <IconButton
+        icon="chevron-right"
+        label="Next month"
+        disabled={month >= lastMonth}
+        onPress={() => onChange(addMonthsToLocalMonth(month, 1))}
+      />
     </View>
   );
 }

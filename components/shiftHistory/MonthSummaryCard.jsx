@@ -7,14 +7,24 @@ import { Card, Text } from '../ui';
 
 const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 4;
-const LABEL_PROPS = { variant: 'caption', align: 'center', maxFontSizeMultiplier: 1.1, numberOfLines: 1 };
+const LABEL_PROPS = {
+  variant: 'caption',
+  align: 'center',
+  maxFontSizeMultiplier: 1.1,
+  numberOfLines: 1,
+};
 
 function WeekBar({ monthName, week: { firstDay, lastDay, netMinutes }, maxMinutes }) {
   const styles = useStyles(createStyles);
   const dayRange = firstDay === lastDay ? String(firstDay) : `${firstDay}–${lastDay}`;
   const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * netMinutes) / maxMinutes);
   return (
-    <View accessible role="img" aria-label={`${monthName} ${dayRange}: ${formatMinutes(netMinutes)}`} style={styles.week}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${monthName} ${dayRange}: ${formatMinutes(netMinutes)}`}
+      style={styles.week}
+    >
       {netMinutes > 0 && (
         <Text {...LABEL_PROPS} variant="captionBold" style={styles.label}>
           {Number((netMinutes / 60).toFixed(1))} h
@@ -57,7 +67,11 @@ export default function MonthSummaryCard({ month, shifts }) {
 const createStyles = ({ colors }) => ({
   chart: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -spacing.xs },
   week: { flex: 1, gap: spacing.xs },
-  bar: { marginHorizontal: spacing.xs, borderRadius: spacing.sm, backgroundColor: colors.primaryMuted },
+  bar: {
+    marginHorizontal: spacing.xs,
+    borderRadius: spacing.sm,
+    backgroundColor: colors.primaryMuted,
+  },
   tallestBar: { backgroundColor: colors.primary },
   label: { fontSize: 12 },
 });

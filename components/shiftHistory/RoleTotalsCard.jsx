@@ -20,8 +20,17 @@ export default function RoleTotalsCard({ monthTotals, allTimeTotals }) {
 
   // A role keeps the color of its all-time rank in every month.
   function getRoleColor(role) {
-    const barColors = [colors.primary, colors.accent, tints.blue.text, tints.violet.text, colors.star];
-    const rank = Math.max(0, allTimeTotals.findIndex((total) => total.role === role));
+    const barColors = [
+      colors.primary,
+      colors.accent,
+      tints.blue.text,
+      tints.violet.text,
+      colors.star,
+    ];
+    const rank = Math.max(
+      0,
+      allTimeTotals.findIndex((total) => total.role === role),
+    );
     return barColors[rank % barColors.length];
   }
 
@@ -47,7 +56,15 @@ export default function RoleTotalsCard({ monthTotals, allTimeTotals }) {
             <Text variant="captionBold">{formatMinutes(netMinutes)}</Text>
           </View>
           <View style={styles.track}>
-            <View style={[styles.bar, { width: `${(100 * netMinutes) / periodMinutes}%`, backgroundColor: getRoleColor(role) }]} />
+            <View
+              style={[
+                styles.bar,
+                {
+                  width: `${(100 * netMinutes) / periodMinutes}%`,
+                  backgroundColor: getRoleColor(role),
+                },
+              ]}
+            />
           </View>
         </View>
       ))}
@@ -57,7 +74,12 @@ export default function RoleTotalsCard({ monthTotals, allTimeTotals }) {
 
 const createStyles = ({ colors }) => ({
   card: { gap: spacing.sm, paddingTop: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   track: { marginTop: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.border },
   bar: { height: 8, minWidth: 8, borderRadius: radii.pill },
 });

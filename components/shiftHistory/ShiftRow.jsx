@@ -58,9 +58,25 @@ export default function ShiftRow({ shift, hasPendingCorrection, onRequestCorrect
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
-  dateTile: { minWidth: 48, alignItems: 'center', marginTop: 2, padding: 6, borderRadius: radii.input },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  dateTile: {
+    minWidth: 48,
+    alignItems: 'center',
+    marginTop: 2,
+    padding: 6,
+    borderRadius: radii.input,
+  },
   details: { flex: 1 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   status: { alignSelf: 'flex-start', marginTop: 6 },
 });

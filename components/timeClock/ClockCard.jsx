@@ -7,7 +7,10 @@ import OpenShiftPanel from './OpenShiftPanel';
 import ShiftSummaryPanel from './ShiftSummaryPanel';
 
 function formatSyncDeadline({ occurredAt }) {
-  return formatInstant(Date.parse(occurredAt) + CLOCK_ACTION_MAX_AGE_HOURS * HOUR_MS, "EEEE 'at' h:mm a");
+  return formatInstant(
+    Date.parse(occurredAt) + CLOCK_ACTION_MAX_AGE_HOURS * HOUR_MS,
+    "EEEE 'at' h:mm a",
+  );
 }
 
 export default function ClockCard({ clockState: { openShift, recentShifts, pendingActions } }) {

@@ -11,7 +11,8 @@ const RETRYABLE_OUTCOMES = ['weak_signal', 'unavailable', 'undetermined'];
 
 export default function ClockInControls({ organization: { warehouse, shiftRoles }, latestShift }) {
   const lastRole = useLastRoleStore((state) => state.lastRole);
-  const role = [lastRole, latestShift?.role].find((name) => shiftRoles.includes(name)) ?? shiftRoles[0];
+  const role =
+    [lastRole, latestShift?.role].find((name) => shiftRoles.includes(name)) ?? shiftRoles[0];
   const { status: permissionStatus } = usePermission('geolocation');
   const isBlocked = BLOCKING_PERMISSION_STATUSES.includes(permissionStatus);
   const { mutate: clockIn, data: proximity, isPending, isError } = useClockIn(warehouse);

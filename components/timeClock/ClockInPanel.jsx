@@ -21,7 +21,9 @@ export default function ClockInPanel({ latestShift }) {
     }
     const retryAction = { label: 'Retry', onPress: refetch };
     if (organization) {
-      return <Notice tint="warning" message={SHIFT_MESSAGES.warehouse_not_set} action={retryAction} />;
+      return (
+        <Notice tint="warning" message={SHIFT_MESSAGES.warehouse_not_set} action={retryAction} />
+      );
     }
     if (error) return <Notice tint="error" message={getErrorMessage(error)} action={retryAction} />;
     return <Skeleton height={140} borderRadius={radii.card} />;

@@ -24,7 +24,10 @@ export default function MinutesBreakdown({ minutes: { grossMinutes, lunchMinutes
   return (
     <View style={styles.breakdown}>
       <BreakdownRow label="Gross time" value={formatMinutes(grossMinutes)} />
-      <BreakdownRow label="Lunch deduction" value={lunchMinutes > 0 ? formatMinutes(lunchMinutes) : 'None'} />
+      <BreakdownRow
+        label="Lunch deduction"
+        value={lunchMinutes > 0 ? formatMinutes(lunchMinutes) : 'None'}
+      />
       <Divider bold />
       <BreakdownRow isTotal label="Net time" value={formatMinutes(netMinutes)} />
     </View>
@@ -32,6 +35,16 @@ export default function MinutesBreakdown({ minutes: { grossMinutes, lunchMinutes
 }
 
 const createStyles = ({ colors }) => ({
-  breakdown: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.input, backgroundColor: colors.background },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  breakdown: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.input,
+    backgroundColor: colors.background,
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -10,7 +10,9 @@ function describeRefusal({ clockIn, clockOut, code }) {
   const instant = clockIn ?? clockOut;
   const isWholeShift = Boolean(clockIn && clockOut);
   const actionName = clockIn ? 'clock-in' : 'clock-out';
-  const timeText = isWholeShift ? formatShiftTimes({ clockIn, clockOut }) : formatInstant(instant, 'h:mm a');
+  const timeText = isWholeShift
+    ? formatShiftTimes({ clockIn, clockOut })
+    : formatInstant(instant, 'h:mm a');
   return {
     title: `Your ${isWholeShift ? 'shift' : actionName} wasn't recorded`,
     message: `${formatInstant(instant, 'EEE, MMM d')}, ${timeText}. ${SHIFT_MESSAGES[code] ?? "We couldn't accept it."}`,
@@ -29,9 +31,18 @@ export default function RefusedShiftCard({ refusal }) {
       <Notice tint="error" {...describeRefusal(refusal)} />
       <ButtonRow>
         {canRequestCorrection && (
-          <Button isCompact label="Request a correction" onPress={() => navigation.navigate('CorrectionRequest', { shiftId })} />
+          <Button
+            isCompact
+            label="Request a correction"
+            onPress={() => navigation.navigate('CorrectionRequest', { shiftId })}
+          />
         )}
-        <Button isCompact variant="secondary" label="Dismiss" onPress={() => setIsConfirming(true)} />
+        <Button
+          isCompact
+          variant="secondary"
+          label="Dismiss"
+          onPress={() => setIsConfirming(true)}
+        />
       </ButtonRow>
       <ConfirmDialog
         isVisible={isConfirming}

@@ -10,7 +10,13 @@ const RING_WIDTH = 13;
 const RING_CENTER = RING_SIZE / 2;
 const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
-const RING_PROPS = { cx: RING_CENTER, cy: RING_CENTER, r: RING_RADIUS, fill: 'none', strokeWidth: RING_WIDTH };
+const RING_PROPS = {
+  cx: RING_CENTER,
+  cy: RING_CENTER,
+  r: RING_RADIUS,
+  fill: 'none',
+  strokeWidth: RING_WIDTH,
+};
 const FULL_RING_SECONDS = AUTO_CLOSE_CAP_HOURS * 3600;
 
 function formatElapsedSeconds(totalSeconds) {
@@ -55,7 +61,13 @@ export default function ShiftTimer({ shift }) {
 }
 
 const styles = StyleSheet.create({
-  timer: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', width: RING_SIZE, height: RING_SIZE },
+  timer: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: RING_SIZE,
+    height: RING_SIZE,
+  },
   ring: { position: 'absolute' },
   digits: { fontSize: 36, lineHeight: 44, fontVariant: ['tabular-nums'] },
 });

@@ -8,11 +8,34 @@ export default function VolunteerLinks({ allTimeMinutes }) {
   const { role, accountStatus } = useSessionUser();
   return (
     <RowGroup>
-      <ListRow icon="badge-account-horizontal-outline" title="My badge" subtitle="Show it at the front desk" onPress={() => navigate('Badge')} />
-      <ListRow icon="history" tint="blue" title="Shift history" subtitle={`${formatMinutes(allTimeMinutes)} all time`} onPress={() => navigate('ShiftHistory')} />
-      <ListRow icon="laptop" tint="violet" title="Equipment requests" subtitle="For a school or nonprofit" onPress={() => navigate('EquipmentRequests')} />
+      <ListRow
+        icon="badge-account-horizontal-outline"
+        title="My badge"
+        subtitle="Show it at the front desk"
+        onPress={() => navigate('Badge')}
+      />
+      <ListRow
+        icon="history"
+        tint="blue"
+        title="Shift history"
+        subtitle={`${formatMinutes(allTimeMinutes)} all time`}
+        onPress={() => navigate('ShiftHistory')}
+      />
+      <ListRow
+        icon="laptop"
+        tint="violet"
+        title="Equipment requests"
+        subtitle="For a school or nonprofit"
+        onPress={() => navigate('EquipmentRequests')}
+      />
       {role === 'staff' && accountStatus === 'active' && (
-        <ListRow icon="qrcode-scan" tint="copper" title="Scan badges" subtitle="Check who's at the door" onPress={() => navigate('Scan')} />
+        <ListRow
+          icon="qrcode-scan"
+          tint="copper"
+          title="Scan badges"
+          subtitle="Check who's at the door"
+          onPress={() => navigate('Scan')}
+        />
       )}
     </RowGroup>
   );

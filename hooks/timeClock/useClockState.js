@@ -40,6 +40,9 @@ export function useClockState() {
 
   useEffect(() => focusManager.subscribe(() => setNow(new Date())), []);
 
-  const refetch = useCallback((options) => Promise.all([syncClockQueue(), refetchTimesheet(options)]), [refetchTimesheet]);
+  const refetch = useCallback(
+    (options) => Promise.all([syncClockQueue(), refetchTimesheet(options)]),
+    [refetchTimesheet],
+  );
   return { data, error, dataUpdatedAt, isFetching, refetch };
 }

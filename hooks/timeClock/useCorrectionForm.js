@@ -22,7 +22,9 @@ function getDefaultValues(original) {
 function parseTimes({ date, start, end }, original) {
   const startTime = parseClockTime(start);
   const endTime = parseClockTime(end);
-  return date && startTime && endTime ? parseShiftEntry({ date, startTime, endTime }, original) : null;
+  return date && startTime && endTime
+    ? parseShiftEntry({ date, startTime, endTime }, original)
+    : null;
 }
 
 function validateClockTime(clockTime) {
@@ -48,7 +50,9 @@ function createRules(original) {
 export function useCorrectionForm(shiftId, recordedShift) {
   const refusal = useRefusedShifts().find((entry) => entry.shiftId === shiftId);
   const [original] = useState({ ...recordedShift, ...refusal });
-  const { control, handleSubmit, formState } = useForm({ defaultValues: getDefaultValues(original) });
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: getDefaultValues(original),
+  });
   const mutation = useRequestCorrection(shiftId);
 
   function sendValues(values) {

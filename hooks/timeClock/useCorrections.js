@@ -8,7 +8,10 @@ import { usePagedQuery } from '../usePagedQuery';
 import { usePrivateQueryKey } from '../useSession';
 
 export function useCorrections() {
-  return usePagedQuery({ queryKey: usePrivateQueryKey('corrections'), fetchPage: listCorrectionRequests });
+  return usePagedQuery({
+    queryKey: usePrivateQueryKey('corrections'),
+    fetchPage: listCorrectionRequests,
+  });
 }
 
 /** Returns the ids of the shifts whose correction request is still pending. */

@@ -30,6 +30,7 @@ export function useShiftReminder() {
       return;
     }
     const date = addHoursToClockIn({ clockIn }, REMINDER_AFTER_HOURS);
-    if (isPermitted && date > Date.now()) notifications.schedule({ ...REMINDER, date }).catch(console.warn);
+    if (isPermitted && date > Date.now())
+      notifications.schedule({ ...REMINDER, date }).catch(console.warn);
   }, [notifications, isLoading, clockIn, isEnabled, isPermitted]);
 }

@@ -11,9 +11,14 @@ export default function CorrectionRequestScreen({ route }) {
   const shiftRoles = organizationQuery.data?.shiftRoles;
 
   return (
-    <Screen title={shiftId ? 'Request a correction' : 'Add a missed shift'} subtitle="Our staff review each request">
+    <Screen
+      title={shiftId ? 'Request a correction' : 'Add a missed shift'}
+      subtitle="Our staff review each request"
+    >
       <QueryContent query={shiftRoles ? shiftQuery : organizationQuery}>
-        {(recordedShift) => <CorrectionForm shiftId={shiftId} recordedShift={recordedShift} shiftRoles={shiftRoles} />}
+        {(recordedShift) => (
+          <CorrectionForm shiftId={shiftId} recordedShift={recordedShift} shiftRoles={shiftRoles} />
+        )}
       </QueryContent>
     </Screen>
   );

@@ -8,7 +8,11 @@ import { useSessionUser } from '../../hooks/useSession';
 export default function CorrectionsScreen({ navigation }) {
   const query = useCorrections();
   const isAccountActive = useSessionUser()?.accountStatus === 'active';
-  const addAction = { icon: 'plus', label: 'Add a missed shift', onPress: () => navigation.navigate('CorrectionRequest') };
+  const addAction = {
+    icon: 'plus',
+    label: 'Add a missed shift',
+    onPress: () => navigation.navigate('CorrectionRequest'),
+  };
   useRefetchOnFocus(query);
 
   return (
@@ -23,7 +27,10 @@ export default function CorrectionsScreen({ navigation }) {
             query={query}
             renderItem={({ item }) => <CorrectionCard correction={item} />}
             ListEmptyComponent={
-              <EmptyState message="If a shift is wrong or missing, our staff can fix it." action={isAccountActive && addAction} />
+              <EmptyState
+                message="If a shift is wrong or missing, our staff can fix it."
+                action={isAccountActive && addAction}
+              />
             }
           />
         )}

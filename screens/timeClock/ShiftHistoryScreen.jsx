@@ -38,9 +38,20 @@ export default function ShiftHistoryScreen() {
     <Screen
       title="Shift history"
       subtitle={clockState && `${formatMinutes(clockState.allTimeMinutes)} all time`}
-      headerContent={<MonthPicker month={month} firstMonth={firstMonth} lastMonth={lastMonth} onChange={setMonth} />}
+      headerContent={
+        <MonthPicker
+          month={month}
+          firstMonth={firstMonth}
+          lastMonth={lastMonth}
+          onChange={setMonth}
+        />
+      }
     >
-      <QueryContent query={shiftsQuery} skeleton={<HoursSkeleton />} maxWidth={sizes.wideContentWidth}>
+      <QueryContent
+        query={shiftsQuery}
+        skeleton={<HoursSkeleton />}
+        maxWidth={sizes.wideContentWidth}
+      >
         {(shifts) => (
           <ScreenScrollView maxWidth={sizes.wideContentWidth} onRefresh={shiftsQuery.refetch}>
             <MonthContent month={month} shifts={shifts} allTimeTotals={clockState.roleTotals} />

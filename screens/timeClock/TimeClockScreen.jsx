@@ -33,7 +33,9 @@ export default function TimeClockScreen() {
                   {refusals.map((refusal) => (
                     <RefusedShiftCard key={refusal.shiftId} refusal={refusal} />
                   ))}
-                  {latestShift?.needsReview && refusals.length === 0 && <AutoCloseNotice shift={latestShift} />}
+                  {latestShift?.needsReview && refusals.length === 0 && (
+                    <AutoCloseNotice shift={latestShift} />
+                  )}
                   <ClockCard clockState={clockState} />
                 </>
               }

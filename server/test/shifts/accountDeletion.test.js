@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { completeOrganization } from '../factories/organization.js';
+import { createCorrectionRequest } from '../factories/shifts.js';
 import { createSignedInUser } from '../factories/users.js';
 import {
   buildClockIn,
@@ -52,5 +53,13 @@ describe('deleting an account', () => {
       { netMinutes: 180, inLat: null, inLng: null, outLat: null, outLng: null },
     ]);
     expect(await server.database('clockActions').pluck('requestHash')).toEqual([null, null]);
+  });
+
+  it('removes its correction requests', async () => {
+    await createCorrectionRequest(server, volunteer.user.id);
+
+    await deleteAccountAt('11:00');
+
+    expect(await server.database('correctionRequests')).toEqual([]);
   });
 });

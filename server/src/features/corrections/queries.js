@@ -17,3 +17,7 @@ export async function updateCorrection({ database }, id, changes) {
   const [row] = await database('correctionRequests').where({ id }).update(changes).returning('*');
   return row;
 }
+
+export function deleteCorrections({ database }, userId) {
+  return database('correctionRequests').where({ userId }).delete();
+}

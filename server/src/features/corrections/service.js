@@ -66,9 +66,9 @@ async function decideCorrection(context, id, { status, staffId, note }, applyCor
 
 /** `shiftRevision` is the revision of the shift that staff compared the request with, if it has one. */
 export function approveCorrection(context, id, { staffId, note, shiftRevision }) {
-  function applyCorrection(transaction, { userId, shiftId, role, clockIn, clockOut, reason }) {
+  function applyCorrection(transaction, { userId, shiftId, role, clockIn, clockOut }) {
     const entry = { role, clockIn, clockOut };
-    const author = { staffId, reason: `Correction request: ${reason}` };
+    const author = { staffId, reason: `Approved a correction request. ${note ?? ''}`.trim() };
     return shiftId
       ? editShift(transaction, { id: shiftId, revision: shiftRevision, ...entry }, author)
       : addShift(transaction, { userId, ...entry }, { ...author, source: 'correction' });

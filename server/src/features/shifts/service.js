@@ -12,6 +12,7 @@ import {
 import { runInTransaction } from '../../context.js';
 import { requireRecord } from '../../http/problems.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { deleteCorrections } from '../corrections/queries.js';
 import {
   deleteCoordinates,
   findShift,
@@ -84,7 +85,7 @@ export async function getShiftTotals(context, userId) {
   return summarizeTimesheet(await getTimesheet(context, userId), context.clock.now());
 }
 
-/** Prepares for account deletion: ends an open shift now, and removes every stored position. */
+/** For account deletion: ends an open shift now, and removes positions and correction requests. */
 export function detachShiftsFromAccount(context, userId) {
   return runWithShiftLock(context, userId, async (transaction, { openShift }) => {
     if (openShift) {
@@ -96,5 +97,6 @@ export function detachShiftsFromAccount(context, userId) {
       });
     }
     await deleteCoordinates(transaction, userId);
+    await deleteCorrections(transaction, userId);
   });
 }
