@@ -80,6 +80,7 @@ export async function up(knex) {
     );
     create index on correction_requests (user_id, created_at, id);
     create index on correction_requests (status, created_at);
+    create index on correction_requests (decided_at desc, created_at, id);
     create index on correction_requests (shift_id);
   `);
 }

@@ -1,5 +1,38 @@
+import { autoCloseOverdueShifts } from '../../features/shifts/service.js';
+import { getQueryText, readFilters } from '../lists/filters.js';
+import { fetchListPage } from '../lists/paging.js';
 import { createSectionRouter } from '../sectionRouter.js';
+import { createAddShiftRouter } from './addRoutes.js';
+import { createCorrectionAdminRouter } from './correctionRoutes.js';
+import { createShiftDetailRouter } from './detailRoutes.js';
+import { listRoleOptions } from './entryForm.js';
+import { countWaitingItems, requirePerson, selectShifts } from './queries.js';
 
-export function createShiftAdminRouter(_context) {
-  return createSectionRouter();
+const STATUS_LABELS = { open: 'On shift now', needs_review: 'Needs review' };
+
+export function createShiftAdminRouter(context) {
+  const router = createSectionRouter();
+
+  router.get('/shifts', async (request, response) => {
+    await autoCloseOverdueShifts(context);
+    const choices = { status: STATUS_LABELS, role: await listRoleOptions(context) };
+    const filters = readFilters(request, choices);
+    const userId = getQueryText(request, 'userId');
+    const person = userId && (await requirePerson(context, userId));
+    response.render('shifts/list', {
+      choices,
+      filters,
+      person,
+      page: await fetchListPage(request, selectShifts(context, { ...filters, userId })),
+      waitingCounts: await countWaitingItems(context),
+    });
+  });
+
+  // The detail router comes last, since /shifts/:id also matches the other two prefixes.
+  router.use(
+    createAddShiftRouter(context),
+    createCorrectionAdminRouter(context),
+    createShiftDetailRouter(context),
+  );
+  return router;
 }
