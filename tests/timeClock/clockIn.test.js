@@ -47,7 +47,9 @@ describe('Clock in', () => {
 
     await app.pressButton('Clock in');
 
-    expect(await screen.findByText("You're 0.6 mi from the warehouse. Clock in when you get there.")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("You're 0.6 mi from the warehouse. Clock in when you get there."),
+    ).toBeOnTheScreen();
     expect(await fixture.listShifts()).toEqual([]);
   });
 

@@ -94,7 +94,9 @@ describe('syncClockQueue', () => {
     ["a Wi-Fi portal's page", '<html>Accept our terms</html>'],
   ])('keeps both actions after %s', async (_description, data) => {
     await queueMorningShift();
-    interceptNextRequest(() => Promise.reject(Object.assign(new Error('failed'), { response: { data } })));
+    interceptNextRequest(() =>
+      Promise.reject(Object.assign(new Error('failed'), { response: { data } })),
+    );
 
     await syncClockQueue();
 
@@ -111,7 +113,9 @@ describe('syncClockQueue', () => {
 
     await syncClockQueue();
 
-    expect((await fixture.listShifts()).map((shift) => shift.netMinutes).sort()).toEqual([120, 180]);
+    expect((await fixture.listShifts()).map((shift) => shift.netMinutes).sort()).toEqual([
+      120, 180,
+    ]);
   });
 
   it('stores the shift in the offline cache by the time its action leaves the queue', async () => {
@@ -128,7 +132,10 @@ describe('enqueueClockAction', () => {
   it('sorts a clock-out that was added first after its clock-in', async () => {
     const clockIn = buildClockIn('Sorting', WAREHOUSE_POSITION);
     await fixture.setTime('12:00');
-    await enqueueClockAction(queue.userId, buildClockOut({ id: clockIn.shiftId, clockIn: clockIn.occurredAt }));
+    await enqueueClockAction(
+      queue.userId,
+      buildClockOut({ id: clockIn.shiftId, clockIn: clockIn.occurredAt }),
+    );
 
     await enqueueClockAction(queue.userId, clockIn);
 
@@ -146,7 +153,9 @@ describe('enqueueClockAction', () => {
     const position = createDeferred();
     await queueMorningShift(position.promise);
     interceptNextRequest((config, sendRequest) =>
-      sendRequest(config).finally(() => setTimeout(() => position.resolve({ lat: 44, lng: -70 }), 50)),
+      sendRequest(config).finally(() =>
+        setTimeout(() => position.resolve({ lat: 44, lng: -70 }), 50),
+      ),
     );
 
     await syncClockQueue();

@@ -30,7 +30,8 @@ const OPERATIONS = {
     queue.setDeviceState({ interceptRequest: null });
   },
   async repeatAction({ queue, actions }, { actionIndex }) {
-    if (actions.length > 0) await enqueueClockAction(queue.userId, actions[actionIndex % actions.length]);
+    if (actions.length > 0)
+      await enqueueClockAction(queue.userId, actions[actionIndex % actions.length]);
   },
   async expireSession({ queue }) {
     await queue.revokeSessions();
@@ -54,7 +55,10 @@ function createStepsArbitrary(delayMinutes) {
 /** Runs `steps` as a new user, then syncs over a healthy network. */
 async function runSteps(steps, checkStep) {
   await setTime('09:00');
-  const run = { queue: await launchQueue(server, await server.call('createSignedInUser')), actions: [] };
+  const run = {
+    queue: await launchQueue(server, await server.call('createSignedInUser')),
+    actions: [],
+  };
   for (const step of steps) {
     await server.setTime(Date.now() + step.delayMinutes * MINUTE_MS);
     await OPERATIONS[step.name](run, step);
@@ -72,11 +76,17 @@ async function runSteps(steps, checkStep) {
 }
 
 function sumClockedMinutes(actions) {
-  const findClockIn = ({ shiftId }) => actions.find((action) => action.shiftId === shiftId && action.type === 'clock_in');
+  const findClockIn = ({ shiftId }) =>
+    actions.find((action) => action.shiftId === shiftId && action.type === 'clock_in');
   return sumNetMinutes(
     actions
       .filter(({ type }) => type === 'clock_out')
-      .map((clockOut) => calculateShiftMinutes(new Date(findClockIn(clockOut).occurredAt), new Date(clockOut.occurredAt))),
+      .map((clockOut) =>
+        calculateShiftMinutes(
+          new Date(findClockIn(clockOut).occurredAt),
+          new Date(clockOut.occurredAt),
+        ),
+      ),
   );
 }
 
@@ -90,25 +100,35 @@ describe('The clock queue, under lost responses, repeats, restarts and 401s', ()
       expect(getClockState(queue.userId).allTimeMinutes).toBe(sumClockedMinutes(actions));
     }
 
-    const property = fc.asyncProperty(createStepsArbitrary(fc.constantFrom(0, 0, 7, 30)), async (steps) => {
-      const { actions, appliedActions, shifts } = await runSteps(steps, checkDisplayedTotal);
+    const property = fc.asyncProperty(
+      createStepsArbitrary(fc.constantFrom(0, 0, 7, 30)),
+      async (steps) => {
+        const { actions, appliedActions, shifts } = await runSteps(steps, checkDisplayedTotal);
 
-      expect(listSortedIds(appliedActions)).toEqual(listSortedIds(actions));
-      expect(sumNetMinutes(shifts)).toBe(sumClockedMinutes(actions));
-    });
+        expect(listSortedIds(appliedActions)).toEqual(listSortedIds(actions));
+        expect(sumNetMinutes(shifts)).toBe(sumClockedMinutes(actions));
+      },
+    );
 
     await fc.assert(property, RUN_OPTIONS);
   });
 
   it('applies each action once or refuses it visibly over several days', async () => {
     let refusalCount = 0;
-    const property = fc.asyncProperty(createStepsArbitrary(fc.constantFrom(0, 20, 200, 400, 900)), async (steps) => {
-      const { actions, appliedActions, refusedActions, shifts } = await runSteps(steps);
-      refusalCount += refusedActions.length;
+    const property = fc.asyncProperty(
+      createStepsArbitrary(fc.constantFrom(0, 20, 200, 400, 900)),
+      async (steps) => {
+        const { actions, appliedActions, refusedActions, shifts } = await runSteps(steps);
+        refusalCount += refusedActions.length;
 
-      expect(listSortedIds([...appliedActions, ...refusedActions])).toEqual(listSortedIds(actions));
-      expect(sumNetMinutes(shifts.filter(({ status }) => status === 'closed'))).toBe(sumClockedMinutes(appliedActions));
-    });
+        expect(listSortedIds([...appliedActions, ...refusedActions])).toEqual(
+          listSortedIds(actions),
+        );
+        expect(sumNetMinutes(shifts.filter(({ status }) => status === 'closed'))).toBe(
+          sumClockedMinutes(appliedActions),
+        );
+      },
+    );
 
     await fc.assert(property, RUN_OPTIONS);
     expect(refusalCount).toBeGreaterThan(0);

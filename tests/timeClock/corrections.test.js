@@ -78,7 +78,9 @@ describe('A correction request', () => {
     await screen.findByText('Request sent');
     await app.pressButton('Done');
 
-    expect(await listRequests()).toMatchObject([{ shiftId: null, role: 'Sorting', ...buildTimes(TODAY, '09:00', '12:00') }]);
+    expect(await listRequests()).toMatchObject([
+      { shiftId: null, role: 'Sorting', ...buildTimes(TODAY, '09:00', '12:00') },
+    ]);
     expect(screen.queryByText("Your shift wasn't recorded")).not.toBeOnTheScreen();
   });
 

@@ -14,7 +14,8 @@ const httpAdapter = require('axios/dist/node/axios.cjs').getAdapter('http');
 export async function launchQueue(server, session) {
   const userId = session.user.id;
   const device = createFakeDevice({ apiUrl: server.url, httpAdapter });
-  const fetchTimesheet = () => queryClient.prefetchQuery({ ...getTimesheetQueryOptions(userId), staleTime: 0 });
+  const fetchTimesheet = () =>
+    queryClient.prefetchQuery({ ...getTimesheetQueryOptions(userId), staleTime: 0 });
 
   await AsyncStorage.clear();
   await initializeApp(device);
@@ -29,7 +30,9 @@ export async function launchQueue(server, session) {
     /** Queues what the time clock's button would: a clock-out on shift, and a clock-in otherwise. */
     async toggleClock(positionPromise) {
       const { openShift } = getClockState(userId);
-      const action = openShift ? buildClockOut(openShift) : buildClockIn('Sorting', WAREHOUSE_POSITION);
+      const action = openShift
+        ? buildClockOut(openShift)
+        : buildClockIn('Sorting', WAREHOUSE_POSITION);
       await enqueueClockAction(userId, action, positionPromise);
       return action;
     },
@@ -42,7 +45,10 @@ export async function launchQueue(server, session) {
     revokeSessions: () => server.call('deleteRows', 'sessions', { userId }),
 
     async signInAgain() {
-      await startSession({ user: session.user, token: await server.call('createUserToken', userId) });
+      await startSession({
+        user: session.user,
+        token: await server.call('createSessionToken', userId),
+      });
       await fetchTimesheet();
     },
   };

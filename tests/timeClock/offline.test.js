@@ -1,10 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { interceptClockActions, setUpTimeClock, TODAY, TOMORROW, waitForEmptyQueue } from './setUpTimeClock';
+import {
+  interceptClockActions,
+  setUpTimeClock,
+  TODAY,
+  TOMORROW,
+  waitForEmptyQueue,
+} from './setUpTimeClock';
 
 const fixture = setUpTimeClock();
 const CLOSED_SHIFTS = [{ status: 'closed', netMinutes: 180 }];
 const WEAK_SIGNAL = {
-  interceptRequest: interceptClockActions(() => Promise.reject(new Error('timeout of 10000ms exceeded'))),
+  interceptRequest: interceptClockActions(() =>
+    Promise.reject(new Error('timeout of 10000ms exceeded')),
+  ),
 };
 
 async function queueClockOut(deviceState = { isOnline: false }) {
@@ -62,7 +70,9 @@ describe('A clock-out that cannot be sent', () => {
 
     await app.restartApp('volunteer');
 
-    expect(await screen.findByText("Tue, Jan 12, 12:00 PM. It couldn't reach us within 24 hours.")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("Tue, Jan 12, 12:00 PM. It couldn't reach us within 24 hours."),
+    ).toBeOnTheScreen();
   });
 
   it('can be dismissed once it is refused', async () => {

@@ -23,7 +23,9 @@ beforeEach(async () => {
 });
 
 function waitForReminders(expected) {
-  return waitFor(async () => expect(await app.device.notifications.listScheduled()).toMatchObject(expected));
+  return waitFor(async () =>
+    expect(await app.device.notifications.listScheduled()).toMatchObject(expected),
+  );
 }
 
 describe('The shift timer', () => {
@@ -36,7 +38,9 @@ describe('The shift timer', () => {
 
     await screen.findByText('0:01:00');
     const renderedTexts = Text.mock.calls.map(([props]) => props.children);
-    expect(new Set(renderedTexts.filter((text) => text !== '0:00:59'))).toEqual(new Set(['0:01:00', 'since 9:00 AM']));
+    expect(new Set(renderedTexts.filter((text) => text !== '0:00:59'))).toEqual(
+      new Set(['0:01:00', 'since 9:00 AM']),
+    );
   });
 
   it('is right at once after an hour in the background', async () => {
@@ -74,7 +78,9 @@ describe('Clock out', () => {
 
     await app.pressButton(/Shift history/);
 
-    expect(await screen.findByRole('button', { name: /5 h 40 min.*6 h 10 min – 30 min lunch/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /5 h 40 min.*6 h 10 min – 30 min lunch/ }),
+    ).toBeOnTheScreen();
     expect(await screen.findByLabelText('January total: 7 h 40 min, 2 shifts')).toBeOnTheScreen();
   });
 

@@ -10,7 +10,9 @@ export const TOMORROW = '2027-01-13';
 /** Applies `interceptClockAction` to POST /clock-actions, and lets other requests through. */
 export function interceptClockActions(interceptClockAction) {
   return (config, sendRequest) =>
-    config.url === '/clock-actions' ? interceptClockAction(config, sendRequest) : sendRequest(config);
+    config.url === '/clock-actions'
+      ? interceptClockAction(config, sendRequest)
+      : sendRequest(config);
 }
 
 /** An interceptor under which the server handles the request but the app sees a timeout. */
@@ -42,7 +44,8 @@ export function setUpTimeClock() {
 
     async openApp(path, deviceState) {
       const app = await renderApp(server, { path, session: fixture.session, deviceState });
-      const pressButton = async (name) => app.user.press(await screen.findByRole('button', { name }));
+      const pressButton = async (name) =>
+        app.user.press(await screen.findByRole('button', { name }));
       return { ...app, pressButton };
     },
 

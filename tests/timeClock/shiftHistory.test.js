@@ -11,7 +11,8 @@ describe('Shift history', () => {
   });
 
   it('adds three 20-minute shifts to 1 h', async () => {
-    for (const day of ['04', '05', '06']) await fixture.createShift(`2027-01-${day}`, '09:00', '09:20');
+    for (const day of ['04', '05', '06'])
+      await fixture.createShift(`2027-01-${day}`, '09:00', '09:20');
 
     await fixture.openApp('shifts');
 

@@ -1,11 +1,15 @@
-import { readFileSync } from 'node:fs';
-import { addMonthsToLocalMonth, calculateShiftMinutes, formatMinutes, formatShiftEntry, parseShiftEntry } from '@respruce/rules';
+import {
+  addMonthsToLocalMonth,
+  calculateShiftMinutes,
+  formatMinutes,
+  formatShiftEntry,
+  parseShiftEntry,
+} from '@respruce/rules';
 import { describe, expect, it } from 'vitest';
-
-const CASES = JSON.parse(readFileSync(new URL('shift-minutes.json', import.meta.url), 'utf8'));
+import SHIFT_CASES from './shift-minutes.json';
 
 describe('calculateShiftMinutes', () => {
-  it.each(CASES)('$category: $clockIn to $clockOut', ({ clockIn, clockOut, expected }) => {
+  it.each(SHIFT_CASES)('$category: $clockIn to $clockOut', ({ clockIn, clockOut, expected }) => {
     expect(calculateShiftMinutes(new Date(clockIn), new Date(clockOut))).toEqual(expected);
   });
 });
@@ -22,13 +26,20 @@ describe('formatMinutes', () => {
 
 describe('parseShiftEntry', () => {
   it('puts an end time before the start time on the next day', () => {
-    const { clockOut } = parseShiftEntry({ date: '2027-01-31', startTime: '20:00', endTime: '02:10' });
+    const { clockOut } = parseShiftEntry({
+      date: '2027-01-31',
+      startTime: '20:00',
+      endTime: '02:10',
+    });
 
     expect(clockOut).toEqual(new Date('2027-02-01T02:10:00-05:00'));
   });
 
   it('keeps an untouched time in the hour that daylight saving repeats', () => {
-    const shift = { clockIn: new Date('2027-11-06T22:00:00-04:00'), clockOut: new Date('2027-11-07T01:30:00-05:00') };
+    const shift = {
+      clockIn: new Date('2027-11-06T22:00:00-04:00'),
+      clockOut: new Date('2027-11-07T01:30:00-05:00'),
+    };
 
     expect(parseShiftEntry(formatShiftEntry(shift), shift)).toEqual(shift);
   });

@@ -1,0 +1,1 @@
+export { createSessionToken } from '../../src/features/sessions/tokens.js';
