@@ -1,4 +1,10 @@
-import { formatCount, formatLocalDate, formatMinutes, sumNetMinutes } from '@respruce/rules';
+import {
+  countWorkedShifts,
+  formatCount,
+  formatLocalDate,
+  formatMinutes,
+  sumNetMinutes,
+} from '@respruce/rules';
 import { View } from 'react-native';
 import { useStyles } from '../../hooks/useAppTheme';
 import { spacing } from '../../styles/theme';
@@ -45,7 +51,7 @@ export default function MonthSummaryCard({ month, shifts }) {
   const weeks = sumNetMinutesByWeek(month, shifts);
   const maxMinutes = Math.max(1, ...weeks.map((week) => week.netMinutes));
   const totalText = formatMinutes(sumNetMinutes(shifts));
-  const countText = formatCount(shifts.filter((shift) => shift.status !== 'open').length, 'shift');
+  const countText = formatCount(countWorkedShifts(shifts), 'shift');
 
   return (
     <Card>

@@ -20,6 +20,11 @@ export function sumNetMinutes(entries) {
   return entries.reduce((total, entry) => total + entry.netMinutes, 0);
 }
 
+/** Leaves out shifts of 0 minutes, such as an open or a voided one. */
+export function countWorkedShifts(shifts) {
+  return shifts.filter((shift) => shift.netMinutes > 0).length;
+}
+
 /** Adds up shifts or role totals into `[{ role, netMinutes }]`, largest first. */
 export function sumNetMinutesByRole(entries) {
   return [...new Set(entries.map((entry) => entry.role))]
@@ -34,10 +39,9 @@ export function sumNetMinutesByRole(entries) {
 /** Returns the open shift and the net totals at `now`. An open shift adds nothing until it ends. */
 export function summarizeTimesheet({ recentShifts, earlierTotals }, now) {
   const today = getLocalDate(now);
-  const endedShifts = recentShifts.filter((shift) => shift.status !== 'open');
   const sumCurrentPeriod = (getPeriod) =>
-    sumNetMinutes(endedShifts.filter((shift) => getPeriod(shift.localDate) === getPeriod(today)));
-  const roleTotals = sumNetMinutesByRole([...earlierTotals, ...endedShifts]);
+    sumNetMinutes(recentShifts.filter((shift) => getPeriod(shift.localDate) === getPeriod(today)));
+  const roleTotals = sumNetMinutesByRole([...earlierTotals, ...recentShifts]);
 
   return {
     openShift: recentShifts.find((shift) => shift.status === 'open') ?? null,
@@ -46,7 +50,7 @@ export function summarizeTimesheet({ recentShifts, earlierTotals }, now) {
     allTimeMinutes: sumNetMinutes(roleTotals),
     shiftCount: earlierTotals.reduce(
       (total, { shiftCount }) => total + shiftCount,
-      endedShifts.length,
+      countWorkedShifts(recentShifts),
     ),
     roleTotals,
   };

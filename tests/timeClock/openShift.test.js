@@ -112,6 +112,16 @@ describe('The clock-out reminder', () => {
     await waitForReminders([]);
   });
 
+  it('is canceled when shift notifications are turned off', async () => {
+    await fixture.server.call('setNotificationPreferences', fixture.session.user.id, {
+      shifts: false,
+    });
+
+    await app.restartApp();
+
+    await waitForReminders([]);
+  });
+
   it('is canceled by sign-out', async () => {
     await endSession('signed_out');
 

@@ -61,6 +61,13 @@ describe('shift totals', () => {
     ]);
   });
 
+  it('do not count shifts of 0 minutes', async () => {
+    await recordShift('2026-06-01', '09:00', '09:00');
+    await recordShift('2027-02-01', '09:00', '09:00');
+
+    expect((await getTotals()).shiftCount).toBe(0);
+  });
+
   it('exclude an open shift', async () => {
     const { id } = await createShift(server, volunteer.user.id, {
       clockIn: getTestInstant('09:00', '2027-02-02'),

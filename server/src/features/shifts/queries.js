@@ -34,6 +34,7 @@ export function sumShiftsByRoleBefore({ database }, userId, endDate) {
   return database('shifts')
     .where({ userId })
     .where('localDate', '<', endDate)
+    .where('netMinutes', '>', 0)
     .select('role')
     .sum('netMinutes as netMinutes')
     .count('* as shiftCount')
