@@ -26,8 +26,8 @@ async function postDecision(correction, decision, values) {
   return staff.post(`${path}/${decision}`, { shiftRevision, ...values });
 }
 
-function listNetMinutes() {
-  return server.database('shifts').pluck('netMinutes');
+async function listNetMinutes() {
+  return (await server.database('shifts')).map((shift) => shift.netMinutes);
 }
 
 describe('the correction list', () => {
