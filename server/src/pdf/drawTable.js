@@ -1,51 +1,63 @@
 import { BRAND_COLORS } from '../brand.js';
-import { applyTextStyle, drawRule, ensureSpace, PAGE } from './styles.js';
+import { drawRule, ensureSpace, PAGE } from './styles.js';
+import { layOutText } from './text.js';
 
-const CELL_PADDING = 6;
+const CELL_PADDING = { x: 6, y: 5 };
+const HEADING_HEIGHT = 22;
 
 function layOutColumns(columns) {
   const ratioTotal = columns.reduce((total, column) => total + column.widthRatio, 0);
   let left = PAGE.left;
-  return columns.map(({ widthRatio, align = 'left' }) => {
+  return columns.map(({ widthRatio, align }) => {
     const outerWidth = (PAGE.contentWidth * widthRatio) / ratioTotal;
-    const layout = { x: left + CELL_PADDING, width: outerWidth - 2 * CELL_PADDING, align };
+    const layout = { x: left + CELL_PADDING.x, width: outerWidth - 2 * CELL_PADDING.x, align };
     left += outerWidth;
     return layout;
   });
 }
 
-function measureRow(pdf, layouts, cells, styleName) {
-  applyTextStyle(pdf, styleName);
-  const cellHeights = cells.map((cell, index) =>
-    pdf.heightOfString(cell, { width: layouts[index].width }),
-  );
-  return Math.max(...cellHeights) + 2 * CELL_PADDING;
-}
-
-function drawRow(pdf, layouts, cells, styleName, fillColor) {
-  const top = pdf.y;
-  const height = measureRow(pdf, layouts, cells, styleName);
-  if (fillColor) pdf.rect(PAGE.left, top, PAGE.contentWidth, height).fill(fillColor);
-  applyTextStyle(pdf, styleName);
-  layouts.forEach(({ x, width, align }, index) => {
-    pdf.text(cells[index], x, top + CELL_PADDING + 1, { width, align });
+function layOutRow(pdf, layouts, cells, styleName, fillColor) {
+  const blocks = cells.map((cell, index) => {
+    const [text, ...captions] = [cell].flat();
+    const paragraphs = [[text, styleName], ...captions.map((caption) => [caption, 'caption'])];
+    return layOutText(pdf, paragraphs, layouts[index]);
   });
-  drawRule(pdf, top + height);
-  pdf.y = top + height;
+  const height = Math.max(...blocks.map((block) => block.height)) + 2 * CELL_PADDING.y;
+
+  function draw() {
+    if (fillColor) pdf.rect(PAGE.left, pdf.y, PAGE.contentWidth, height).fill(fillColor);
+    blocks.forEach((block, index) => block.draw(layouts[index].x, pdf.y + CELL_PADDING.y));
+    pdf.y += height;
+    drawRule(pdf, pdf.y);
+  }
+
+  return { height, draw };
 }
 
-/** Draws a table that repeats its header on each page and never splits a row. */
-export function drawTable(pdf, { columns, rows }) {
+/**
+ * Draws a table that repeats its header on each page and never splits a row. The heading stays with
+ * the first row and `totalRow` with the last. A cell is a text or `[text, caption]`.
+ */
+export function drawTable(pdf, { heading, columns, rows, totalRow }) {
   const layouts = layOutColumns(columns);
   const labels = columns.map((column) => column.label);
-  const headerHeight = measureRow(pdf, layouts, labels, 'tableHeader');
+  const header = layOutRow(pdf, layouts, labels, 'tableHeader', BRAND_COLORS.tint);
+  const total =
+    totalRow && layOutRow(pdf, layouts, totalRow, 'tableTotal', BRAND_COLORS.background);
 
   rows.forEach((cells, index) => {
+    const row = layOutRow(pdf, layouts, cells, 'tableCell');
     const isFirstRow = index === 0;
-    const rowHeight = measureRow(pdf, layouts, cells, 'tableCell');
-    const isOnNewPage = ensureSpace(pdf, rowHeight + (isFirstRow ? headerHeight : 0));
-    if (isFirstRow || isOnNewPage) drawRow(pdf, layouts, labels, 'tableHeader', BRAND_COLORS.tint);
-    drawRow(pdf, layouts, cells, 'tableCell');
+    const heightAbove = isFirstRow ? HEADING_HEIGHT + header.height : 0;
+    const heightBelow = total && index === rows.length - 1 ? total.height : 0;
+    const isOnNewPage = ensureSpace(pdf, heightAbove + row.height + heightBelow);
+    if (isFirstRow && heading) {
+      layOutText(pdf, [[heading, 'heading']]).draw(PAGE.left, pdf.y);
+      pdf.y += HEADING_HEIGHT;
+    }
+    if (isFirstRow || isOnNewPage) header.draw();
+    row.draw();
   });
+  total?.draw();
   pdf.y += 20;
 }

@@ -1,75 +1,107 @@
 import { buffer } from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
 import { BRAND_COLORS, BRAND_NAME, LOGO_PNG } from '../brand.js';
+import { drawQrCode } from './drawQrCode.js';
 import { drawTable } from './drawTable.js';
-import { applyTextStyle, drawRule, ensureSpace, PAGE } from './styles.js';
+import { BOLD_FONT } from './fonts.js';
+import { drawRule, ensureSpace, PAGE, VOID_COLOR } from './styles.js';
+import { layOutText } from './text.js';
 
-const FULL_WIDTH = { width: PAGE.contentWidth };
-const HALF_WIDTH = PAGE.contentWidth / 2;
+const LOGO_SIZE = 42;
+const ISSUER_WIDTH = 320;
+const PANEL_PADDING = 14;
+const DETAIL_GAP = 8;
+const QR_CODE_SIZE = 92;
 
 function drawLetterhead(pdf, { legalName, address, ein, email, phone }) {
-  pdf.image(LOGO_PNG, PAGE.left, PAGE.top, { width: 42 });
-  applyTextStyle(pdf, 'title').text(BRAND_NAME, PAGE.left + 50, PAGE.top + 9);
+  pdf.image(LOGO_PNG, PAGE.left, PAGE.top, { width: LOGO_SIZE });
+  layOutText(pdf, [[BRAND_NAME, 'title']]).draw(PAGE.left + LOGO_SIZE + 8, PAGE.top + 8);
 
-  const rightColumn = { width: HALF_WIDTH, align: 'right' };
-  const contactLine = [email, phone].filter(Boolean).join(' · ');
-  applyTextStyle(pdf, 'strong').text(legalName, PAGE.left + HALF_WIDTH, PAGE.top, rightColumn);
-  applyTextStyle(pdf, 'caption').text(
-    [address, contactLine, `EIN ${ein}`].filter(Boolean).join('\n'),
-    rightColumn,
+  const captions = [address, [email, phone].filter(Boolean).join(' · '), `EIN ${ein}`];
+  const issuerBlock = layOutText(
+    pdf,
+    [[legalName, 'strong'], ...captions.filter(Boolean).map((text) => [text, 'caption'])],
+    { width: ISSUER_WIDTH, align: 'right' },
   );
-  drawRule(pdf, pdf.y + 12, BRAND_COLORS.primary, 2);
-  pdf.y += 36;
+  issuerBlock.draw(PAGE.left + PAGE.contentWidth - ISSUER_WIDTH, PAGE.top - 2);
+
+  const bottom = PAGE.top + Math.max(LOGO_SIZE, issuerBlock.height) + 8;
+  drawRule(pdf, bottom, BRAND_COLORS.primary, 2);
+  pdf.y = bottom + 20;
 }
 
-function drawParagraphs(pdf, paragraphs, styleName) {
-  for (const paragraph of paragraphs) {
-    ensureSpace(pdf, applyTextStyle(pdf, styleName).heightOfString(paragraph, FULL_WIDTH));
-    applyTextStyle(pdf, styleName).text(paragraph, PAGE.left, pdf.y, FULL_WIDTH);
-    pdf.y += 6;
-  }
+/** Draws paragraphs, each `[text, styleName]`, together on one page. */
+function drawParagraphs(pdf, ...paragraphs) {
+  const block = layOutText(pdf, paragraphs);
+  ensureSpace(pdf, block.height);
+  block.draw(PAGE.left, pdf.y);
+  pdf.y += block.height + 7;
 }
 
-function drawDetails(pdf, details) {
+/** Draws `details` in two columns beside the QR code. A last, odd detail spans both columns. */
+function drawSummaryPanel(pdf, details, verificationUrl) {
+  const detailsWidth = PAGE.contentWidth - QR_CODE_SIZE - 2 * PANEL_PADDING;
+  const rows = [];
   for (let index = 0; index < details.length; index += 2) {
-    const pair = details.slice(index, index + 2);
-    const top = pdf.y + 10;
-    const bottoms = pair.map(({ label, value }, columnIndex) => {
-      const options = { width: PAGE.contentWidth / pair.length - 12 };
-      applyTextStyle(pdf, 'caption').text(
-        label,
-        PAGE.left + columnIndex * HALF_WIDTH,
-        top,
-        options,
-      );
-      return applyTextStyle(pdf, 'strong').text(value, options).y;
-    });
-    pdf.y = Math.max(...bottoms);
+    const blocks = details.slice(index, index + 2).map(({ label, value }, _, pair) =>
+      layOutText(
+        pdf,
+        [
+          [label, 'caption'],
+          [value, 'strong'],
+        ],
+        { width: detailsWidth / pair.length - DETAIL_GAP },
+      ),
+    );
+    rows.push({ blocks, height: Math.max(...blocks.map(({ height }) => height)) + DETAIL_GAP });
   }
-  pdf.y += 20;
+  const qrCaption = layOutText(pdf, [['Scan to verify', 'caption']]);
+  const detailsHeight = rows.reduce((total, row) => total + row.height, -DETAIL_GAP);
+  const height = Math.max(detailsHeight, QR_CODE_SIZE + qrCaption.height) + 2 * PANEL_PADDING;
+
+  ensureSpace(pdf, height);
+  const top = pdf.y + 4;
+  pdf.roundedRect(PAGE.left, top, PAGE.contentWidth, height, 10).fill(BRAND_COLORS.background);
+  const left = PAGE.left + PANEL_PADDING;
+  let y = top + PANEL_PADDING;
+  drawQrCode(pdf, verificationUrl, { x: left + detailsWidth, y, size: QR_CODE_SIZE });
+  qrCaption.draw(left + detailsWidth + 20, y + QR_CODE_SIZE + 3);
+  for (const row of rows) {
+    row.blocks.forEach((block, index) => block.draw(left + (index * detailsWidth) / 2, y));
+    y += row.height;
+  }
+  pdf.y = top + height + 18;
 }
 
-function drawFooters(pdf, label) {
+function drawVoidWatermark(pdf) {
+  const { width, height } = pdf.page;
+  pdf.save().rotate(-35, { origin: [width / 2, height / 2] });
+  pdf.font(BOLD_FONT).fontSize(170).fillColor(VOID_COLOR, 0.14);
+  pdf.text('VOID', 0, height / 2, { width, align: 'center', baseline: 'middle' }).restore();
+}
+
+function drawPageMarks(pdf, footerLines, isVoid) {
   const { count: pageCount } = pdf.bufferedPageRange();
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
-    // Text inside the bottom margin would start a new page.
-    pdf.switchToPage(pageIndex).margins.bottom = 0;
+    pdf.switchToPage(pageIndex);
     drawRule(pdf, PAGE.footerTop - 8);
-    applyTextStyle(pdf, 'caption')
-      .text(label, PAGE.left, PAGE.footerTop, FULL_WIDTH)
-      .text(`Page ${pageIndex + 1} of ${pageCount}`, PAGE.left, PAGE.footerTop, {
-        ...FULL_WIDTH,
-        align: 'right',
-      });
+    const pageLabel = `Page ${pageIndex + 1} of ${pageCount}`;
+    layOutText(
+      pdf,
+      footerLines.map((text) => [text, 'caption']),
+    ).draw(PAGE.left, PAGE.footerTop);
+    layOutText(pdf, [[pageLabel, 'caption']], { align: 'right' }).draw(PAGE.left, PAGE.footerTop);
+    if (isVoid) drawVoidWatermark(pdf);
   }
 }
 
 /** Renders a document on the organization's letterhead and resolves to the PDF's bytes. */
 export function renderPdf(
-  _context,
-  { issuer, title, reference, isVoid, paragraphs, details, tables, notes },
+  { config },
+  { issuer, title, reference, verificationCode, isVoid, paragraphs, details, tables, notes },
 ) {
   const fullTitle = isVoid ? `${title} (VOID)` : title;
+  const verificationPageUrl = `${config.publicBaseUrl}/verify`;
   const pdf = new PdfDocument({
     size: 'LETTER',
     margins: { top: PAGE.top, left: PAGE.left, right: PAGE.left, bottom: PAGE.bottomMargin },
@@ -79,12 +111,18 @@ export function renderPdf(
   });
 
   drawLetterhead(pdf, issuer);
-  drawParagraphs(pdf, [fullTitle], 'title');
-  drawParagraphs(pdf, paragraphs, 'body');
-  drawDetails(pdf, details);
+  drawParagraphs(pdf, [fullTitle, 'title']);
+  if (isVoid) drawParagraphs(pdf, ['This document is void. Do not rely on it.', 'warning']);
+  for (const text of paragraphs) drawParagraphs(pdf, [text, 'body']);
+  drawSummaryPanel(pdf, details, `${verificationPageUrl}/${verificationCode}`);
   for (const table of tables) drawTable(pdf, table);
-  drawParagraphs(pdf, notes, 'body');
-  drawFooters(pdf, `${fullTitle} ${reference}`);
+  for (const text of notes) drawParagraphs(pdf, [text, 'body']);
+
+  const footerLines = [
+    `${fullTitle} ${reference}`,
+    `Verify at ${verificationPageUrl} with code ${verificationCode}`,
+  ];
+  drawPageMarks(pdf, footerLines, isVoid);
   pdf.end();
   return buffer(pdf);
 }

@@ -1,0 +1,60 @@
+export function findDocument({ database }, conditions) {
+  return database('documents').where(conditions).first();
+}
+
+export function findValidCertificate(context, pickupId) {
+  return findDocument(context, { pickupId, voidedAt: null });
+}
+
+/** Returns the new row, or undefined if a valid document has the same content hash. */
+export async function insertDocument({ database }, document, recordIds) {
+  const [row] = await database('documents')
+    .insert(document)
+    .onConflict(database.raw('(content_hash) where voided_at is null'))
+    .ignore()
+    .returning('*');
+  if (row) {
+    await database.raw('insert into document_sources select ?, unnest(?::uuid[])', [
+      row.id,
+      recordIds,
+    ]);
+  }
+  return row;
+}
+
+/** Returns the updated row, or undefined if no document matches `conditions`. */
+export async function updateDocument({ database }, conditions, changes) {
+  const [row] = await database('documents').where(conditions).update(changes).returning('*');
+  return row;
+}
+
+/** Lists the shifts that began from `from` through `to`, each with `hasPendingCorrection`. */
+export function listShiftsInRange({ database }, userId, { from, to }) {
+  return database('shifts')
+    .where({ userId })
+    .whereBetween('localDate', [from, to])
+    .orderBy('clockIn')
+    .select(
+      '*',
+      database.raw(`exists (
+        select from correction_requests where shift_id = shifts.id and status = 'pending'
+      ) as has_pending_correction`),
+    );
+}
+
+export function listDrives({ database }, pickupId) {
+  return database('drives').where({ pickupId }).orderBy('sortOrder');
+}
+
+export function findDrive({ database }, pickupId, id) {
+  return database('drives').where({ pickupId, id }).first();
+}
+
+/** Inserts drives, and replaces those whose `id` is stored. */
+export function upsertDrives({ database }, drives) {
+  return database('drives').insert(drives).onConflict('id').merge();
+}
+
+export function deleteDrive({ database }, pickupId, id) {
+  return database('drives').where({ pickupId, id }).delete();
+}

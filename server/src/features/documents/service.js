@@ -1,0 +1,42 @@
+import { getLocalDate } from '@respruce/rules';
+import { hashRequestBody } from '../../http/ownership.js';
+import { Problem } from '../../http/problems.js';
+import { generateVerificationCode } from '../../secrets.js';
+import { getIssuer } from '../organization/issuer.js';
+import { DOCUMENT_VOID } from './problems.js';
+import { findDocument, insertDocument, updateDocument } from './queries.js';
+
+/**
+ * Stores a document, or returns the valid one that says the same. `recordIds` are the shifts or
+ * receipts whose change voids it; the caller's transaction must hold them locked.
+ */
+export async function issueDocument(transaction, { recordIds = [], ...fields }) {
+  const now = transaction.clock.now();
+  const issuer = await getIssuer(transaction);
+  const contentHash = hashRequestBody({ ...fields, issuer, recordIds });
+  const document = {
+    ...fields,
+    issuer,
+    contentHash,
+    verificationCode: generateVerificationCode(),
+    createdAt: now,
+    issueDate: getLocalDate(now),
+  };
+  const newDocument = await insertDocument(transaction, document, recordIds);
+  return newDocument ?? findDocument(transaction, { contentHash, voidedAt: null });
+}
+
+export async function voidDocument(context, id, voidReason) {
+  const document = await updateDocument(
+    context,
+    { id, voidedAt: null },
+    { voidedAt: context.clock.now(), voidReason },
+  );
+  if (!document) throw new Problem(DOCUMENT_VOID, `document ${id} is already void`);
+  return document;
+}
+
+/** Deletes a user's letters, statements and certificates, whose codes then no longer verify. */
+export function deleteDocumentData({ database }, userId) {
+  return database('documents').where({ userId }).delete();
+}
