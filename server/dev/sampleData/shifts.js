@@ -127,10 +127,8 @@ async function loadSampleCorrections(context, { volunteer, staff, others }, auto
 export async function loadSampleShifts(context, users) {
   const { volunteer, member, staff, closed, others } = users;
   const organization = await getOrganization(context);
-  for (const [index, user] of [volunteer, member, staff, closed, ...others].entries()) {
-    await context.database('shifts').insert(buildRegularShifts(context, organization, user, index));
-  }
 
+  // These come first, because a clock-in cannot precede a recorded shift.
   const forgottenShift = await clockInAt(context, organization, others[0], {
     occurredAt: getPastInstant(context, 2, '09:00'),
     role: 'Refurbishing',
@@ -141,6 +139,9 @@ export async function loadSampleShifts(context, users) {
   });
   await autoCloseOverdueShifts(context);
 
+  for (const [index, user] of [volunteer, member, staff, closed, ...others].entries()) {
+    await context.database('shifts').insert(buildRegularShifts(context, organization, user, index));
+  }
   for (const [index, user] of others.slice(3, 7).entries()) {
     await clockInAt(context, organization, user, {
       occurredAt: new Date(context.clock.now() - (25 + index * 47) * MINUTE_MS),
