@@ -1,5 +1,5 @@
 import { addDaysToLocalDate, getInstant, getLocalDate } from './calendar.js';
-import { addMonthsToLocalMonth, getLocalMonth, getWeekStart } from './shifts.js';
+import { addMonthsToLocalMonth, getLocalMonth, getWeekStart } from './timesheet.js';
 
 /** Converts the result of summarizeTimesheet at `now` to the shift fields of VolunteerSummary. */
 export function buildSummaryHours({ openShift, weekMinutes, monthMinutes, allTimeMinutes }, now) {
