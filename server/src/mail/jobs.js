@@ -28,6 +28,21 @@ export async function cancelQueuedMessages({ database }, email) {
   );
 }
 
+// graphile-worker keeps a job after its last attempt, and with it the recipient and the text.
+function deleteUndeliverableMessages({ database }) {
+  return database.raw(`
+    select graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs
+      where task_identifier = 'send_message' and attempts >= max_attempts
+    ))
+  `);
+}
+
 export const mailJobs = [
+  {
+    name: 'delete_undeliverable_messages',
+    schedule: '50 8 * * *',
+    run: deleteUndeliverableMessages,
+  },
   { name: 'send_message', run: ({ mailer }, message) => mailer.sendMessage(message) },
 ];

@@ -1,7 +1,9 @@
 import { HOUR_MS } from '@respruce/rules';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { insertAuditEntry } from '../../src/admin/audit/queries.js';
 import { inviteUser, replaceBadge } from '../../src/features/accounts/service.js';
 import { setBadgePhoto } from '../../src/features/badges/photos.js';
+import { issueDocument } from '../../src/features/documents/service.js';
 import { createDownloadLink } from '../../src/features/downloads/service.js';
 import { createApplication } from '../factories/applications.js';
 import { createEquipmentRequest } from '../factories/equipmentRequests.js';
@@ -31,15 +33,21 @@ function createOpenShift(userId) {
   return createShift(server, userId, { clockIn, inLat: 43.677, inLng: -70.3712 });
 }
 
+async function createAuditEntries(paths) {
+  const { id: actorId } = await createUser(server, { role: 'staff' });
+  const entry = { actorId, section: 'people', summary: 'Made a decision', note: PRIVATE_TEXT };
+  for (const path of paths) await insertAuditEntry(server, { ...entry, path });
+}
+
 /** Gives a new user a record in every feature, with PRIVATE_TEXT in each free-text column. */
 async function createUserWithEveryRecord() {
   const session = await createSignedInUser(server, { password: 'granite harbor lantern' });
   const { id: userId, email } = session.user;
   await receiveSignInCode(server, email);
   await setBadgePhoto(server, userId, await buildPhoto().toBuffer());
-  await createApplication(server, { email, message: PRIVATE_TEXT });
+  const application = await createApplication(server, { email, message: PRIVATE_TEXT });
   await createOpenShift(userId);
-  await createCorrectionRequest(server, userId, { reason: PRIVATE_TEXT });
+  const correction = await createCorrectionRequest(server, userId, { reason: PRIVATE_TEXT });
   await createReceipt(server, { owner: { userId }, email });
   await createPickup(server, {
     userId,
@@ -50,7 +58,7 @@ async function createUserWithEveryRecord() {
     donorName: PRIVATE_TEXT,
     scheduleNote: PRIVATE_TEXT,
   });
-  await createEquipmentRequest(server, {
+  const equipmentRequest = await createEquipmentRequest(server, {
     userId,
     purpose: PRIVATE_TEXT,
     staffNote: PRIVATE_TEXT,
@@ -59,6 +67,19 @@ async function createUserWithEveryRecord() {
   await setNotificationPreferences(server, userId, { pushToken: PRIVATE_TEXT });
   const file = { fileName: PRIVATE_TEXT, contentType: 'text/plain', content: Buffer.from('file') };
   await createDownloadLink(server, file, userId);
+  const document = await issueDocument(server, {
+    kind: 'hours_letter',
+    userId,
+    subjectName: PRIVATE_TEXT,
+    content: {},
+  });
+  await createAuditEntries([
+    `/admin/people/${userId}`,
+    `/admin/people/applications/${application.id}`,
+    `/admin/shifts/corrections/${correction.id}`,
+    `/admin/equipment/${equipmentRequest.id}`,
+    `/admin/documents/${document.id}`,
+  ]);
   // This leaves a message to the user in the job queue.
   await replaceBadge(server, userId);
   return session;
@@ -73,12 +94,17 @@ describe('DELETE /me', () => {
     expect(await findTablesContaining(server, user.email)).toEqual(['receipts']);
   });
 
-  it('leaves only shifts and receipts linked to the user', async () => {
+  it('leaves only shifts, receipts and audit summaries linked to the user', async () => {
     const { user, headers } = await createUserWithEveryRecord();
 
     await deleteAccount(headers).expect(204);
 
-    expect(await findTablesContaining(server, user.id)).toEqual(['receipts', 'shifts', 'users']);
+    expect(await findTablesContaining(server, user.id)).toEqual([
+      'audit_entries',
+      'receipts',
+      'shifts',
+      'users',
+    ]);
   });
 
   it('leaves no text by or about the person in any table', async () => {

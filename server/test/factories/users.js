@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { findUser } from '../../src/features/accounts/queries.js';
+import { serializeUser } from '../../src/features/accounts/serializeUser.js';
 import { generateBadgeCode } from '../../src/features/badges/codes.js';
 import { setBadgePhoto } from '../../src/features/badges/photos.js';
 import { hashPassword } from '../../src/features/sessions/passwords.js';
@@ -35,6 +37,12 @@ export async function createSignedInUser(context, overrides) {
   const user = await createUser(context, overrides);
   const token = await createSessionToken(context, user.id);
   return { user, token, headers: { Authorization: `Bearer ${token}` } };
+}
+
+/** Returns `{ token, user }` for an existing user, as POST /sessions would. */
+export async function createApiSession(context, userId) {
+  const user = await serializeUser(context, await findUser(context, userId));
+  return { token: await createSessionToken(context, userId), user };
 }
 
 export function buildGuest() {

@@ -6,6 +6,7 @@ export async function clearAuditNotes({ database }, { id: userId, email }) {
   const recordQueries = {
     '/admin/people/applications/': database('applications').where({ email }),
     '/admin/pickups/': database('pickups').where({ userId }),
+    '/admin/documents/': database('documents').where({ userId }),
     '/admin/equipment/': database('equipmentRequests').where({ userId }),
     '/admin/shifts/corrections/': database('correctionRequests').where({ userId }),
   };

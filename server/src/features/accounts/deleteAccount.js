@@ -1,5 +1,6 @@
 import { cancelQueuedMessages } from '../../mail/jobs.js';
 import { deleteApplications } from '../applications/queries.js';
+import { deleteDocumentData } from '../documents/service.js';
 import { deleteUserDownloads } from '../downloads/service.js';
 import { detachEquipmentRequestsFromAccount } from '../equipment-requests/service.js';
 import { deleteFile } from '../files/queries.js';
@@ -35,6 +36,7 @@ export function deleteAccount(context, id) {
 
     await detachShiftsFromAccount(transaction, id);
     await detachEquipmentRequestsFromAccount(transaction, id);
+    await deleteDocumentData(transaction, id);
     await deletePickupData(transaction, id);
     await deleteApplications(transaction, user.email);
     await deleteUserDownloads(transaction, id);
