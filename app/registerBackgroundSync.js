@@ -2,6 +2,7 @@ import { syncClockQueue } from '../services/clockQueue';
 import { syncNotifications } from '../services/notificationSync';
 import { syncPendingReceipts } from '../services/pendingReceipts';
 import { saveQueryCache } from '../services/queryCache';
+import { syncShiftSurfaces } from '../services/shiftSurfaces';
 import { initializeApp } from './initializeApp';
 
 /** Runs every step, most important first, even if an earlier one fails. */
@@ -9,6 +10,7 @@ async function runBackgroundSync(device) {
   await initializeApp(device);
   const steps = [
     syncClockQueue,
+    () => syncShiftSurfaces(device),
     syncPendingReceipts,
     () => syncNotifications(device.push),
     // The system can suspend the app before the cache's throttled write.

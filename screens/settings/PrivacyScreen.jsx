@@ -34,7 +34,7 @@ const SECTIONS = [
         icon: 'account-outline',
         title: 'Your account',
         subtitle:
-          'Your name, e-mail address, photo, hours and requests. Deleting it removes your profile and preferences; we keep your shift history and receipts.',
+          'Your name, e-mail address, photo, application, hours and requests. Deleting it removes your profile and preferences; we keep your shift history and receipts.',
       },
     ],
   },
@@ -77,7 +77,7 @@ export default function PrivacyScreen({ navigation }) {
           tint="green"
           icon="shield-check-outline"
           title="You don’t need an account to donate"
-          message="We ask only for what a receipt, a pickup or your volunteer hours need."
+          message="We ask only for what a receipt, a pickup or your account needs."
         />
         {SECTIONS.map(({ title, tint, rows }) => (
           <Fragment key={title}>
