@@ -14,3 +14,9 @@ for (const { name, account, expectedText } of STATES) {
     await saveScreenshot(page, `notifications/${name}`);
   });
 }
+
+test('notifications: bell', async ({ page }) => {
+  await openPreview(page, '/', { account: 'member' });
+  await page.getByLabel(/^Notifications, \d+ unread/).waitFor();
+  await saveScreenshot(page, 'notifications/bell');
+});

@@ -12,13 +12,28 @@ async function openNotifications(titles) {
   return renderApp(server, { session, path: 'notifications' });
 }
 
-describe('Notifications', () => {
+describe("Home's bell", () => {
   it('explains sign-in to a guest', async () => {
-    await renderApp(server, { path: 'notifications' });
+    const { user } = await renderApp(server);
+
+    await user.press(await screen.findByLabelText('Notifications'));
 
     expect(await screen.findByText('Sign in for updates')).toBeOnTheScreen();
   });
 
+  it('counts a notification that arrived while the app was in the background', async () => {
+    const session = await server.call('createSignedInUser');
+    const { returnToForeground } = await renderApp(server, { session });
+    await screen.findByLabelText('Notifications');
+    await server.call('createNotification', { userId: session.user.id });
+
+    await returnToForeground();
+
+    expect(await screen.findByLabelText('Notifications, 1 unread')).toBeOnTheScreen();
+  });
+});
+
+describe('Notifications', () => {
   it('says "Nothing yet" when there are none', async () => {
     await openNotifications([]);
 
