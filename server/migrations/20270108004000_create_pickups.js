@@ -54,6 +54,7 @@ export async function up(knex) {
     create index on pickups (status, created_at);
     create index on pickups (created_at, id);
     create index on pickups (pickup_date);
+    create index on pickups (address_precision);
     create index on pickups (serial_number) where status = 'completed' and receipt_id is null;
     create index on pickups using gin (search_text gin_trgm_ops) with (fastupdate = off);
     create index pickups_queue_order on pickups (

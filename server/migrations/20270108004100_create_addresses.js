@@ -1,10 +1,17 @@
+import { execFileSync } from 'node:child_process';
 import { SERVICE_STATE } from '@respruce/rules';
 import { getNameKey } from '../src/features/geo/nameKeys.js';
 
+// Loading zipcodes adds about 85 MB to a process for the rest of its life, so a child loads it.
+function readStateZipCodes() {
+  const expression = `JSON.stringify(require('zipcodes').lookupByState('${SERVICE_STATE.code}'))`;
+  return JSON.parse(
+    execFileSync(process.execPath, ['--print', expression], { cwd: import.meta.dirname }),
+  );
+}
+
 async function insertBundledLocalities(knex) {
-  // zipcodes takes about 85 MB of memory, so it loads only when this migration runs.
-  const { default: zipcodes } = await import('zipcodes');
-  const localities = zipcodes.lookupByState(SERVICE_STATE.code).map((entry) => ({
+  const localities = readStateZipCodes().map((entry) => ({
     nameKey: getNameKey(entry.city),
     postcode: entry.zip,
     name: entry.city,

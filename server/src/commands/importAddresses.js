@@ -48,7 +48,7 @@ try {
     [`Imported ${formatCount(result.importedRowCount, 'row')}.`, ...result.warnings].join('\n'),
   );
 } catch (error) {
-  console.error(`${MESSAGES_BY_ERROR_CODE[error.code] ?? error.message}\nNothing was imported.`);
+  console.error(`Nothing was imported. ${MESSAGES_BY_ERROR_CODE[error.code] ?? error.message}`);
   process.exitCode = 1;
 } finally {
   await context.database.destroy();

@@ -14,12 +14,12 @@ export const ADDRESS_COLUMNS = [
   { key: 'municipality', label: 'MUNICIPALITY', isOptional: true },
 ];
 
-const STATE_NAMES = ['', SERVICE_STATE.code, SERVICE_STATE.name.toUpperCase()];
+const REGION_KEYS = ['', SERVICE_STATE.code, SERVICE_STATE.name].map(getNameKey);
 const MAX_NAME_LENGTH = 100;
 
 function parseDegrees(label, text) {
   // A coordinate has no thousands, so a comma can only be its decimal mark.
-  const degrees = Number(text.replace(',', '.').replace('−', '-'));
+  const degrees = Number(text.normalize('NFKC').replace(',', '.').replace('−', '-'));
   if (text === '' || !(Math.abs(degrees) <= 180)) {
     throw new RangeError(`${label} must be decimal degrees; received "${text}"`);
   }
@@ -48,7 +48,7 @@ function parseName(label, text) {
 function isInServiceState({ lat, lng }, region) {
   const { south, north, west, east } = SERVICE_STATE.bounds;
   const isInBounds = lat >= south && lat <= north && lng >= west && lng <= east;
-  return isInBounds && STATE_NAMES.includes(region.toUpperCase());
+  return isInBounds && REGION_KEYS.includes(getNameKey(region));
 }
 
 /**

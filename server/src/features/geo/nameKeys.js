@@ -54,5 +54,6 @@ export function getBaseKey(streetKey) {
 export function getKeyPrefixes(words) {
   const finishedKey = getNameKey(words.slice(0, -1).join(' '));
   const unfinishedPrefix = `${finishedKey} ${words.at(-1) ?? ''}`.trim();
-  return [...new Set([getNameKey(words.join(' ')), unfinishedPrefix])];
+  // The key of "US Route 1" has no "us", so neither has that of "US Ro".
+  return [...new Set([getNameKey(words.join(' ')), unfinishedPrefix.replace(/^us (?=r)/, '')])];
 }

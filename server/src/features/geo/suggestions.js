@@ -12,8 +12,9 @@ const MAX_SUGGESTION_COUNT = 5;
 const MIN_STREET_PREFIX_LENGTH = 2;
 const MIN_UNMARKED_TOWN_PREFIX_LENGTH = 4;
 const MIN_FUZZY_KEY_LENGTH = 5;
-// An unfinished ZIP code after the state, as in "ME 041".
-const PARTIAL_POSTCODE_PATTERN = /(?<=\b(?:me|maine)[\s,]+)0\d{0,3}$/i;
+// An unfinished ZIP code after the state ("ME 041") or state after the town (", Portland, Mai").
+const UNFINISHED_ENDING_PATTERN =
+  /(?<=\b(?:me|maine)[\s,]+)0\d{0,3}$|(?<=,[a-z ]{4,},\s*)m(?:ain?)?$/i;
 
 const getTokenPrefixes = (tokens) => getKeyPrefixes(tokens.map(({ word }) => word));
 
@@ -44,21 +45,27 @@ function buildStreetSuggestions({ textBeforeStreet, unit }, streets, precision) 
   );
 }
 
-async function suggestExactAddresses(context, parsedAddress) {
+/** Suggests the streets that have the typed house number, then others that match by name. */
+async function suggestStreets(context, parsedAddress) {
   const { houseNumber } = parsedAddress;
-  if (!houseNumber) return [];
   const search = {
     readings: listReadings(parsedAddress),
     houseNumber,
     limit: MAX_SUGGESTION_COUNT,
   };
-  const streets = await listStreetsWithNumber(context, search);
-  return buildStreetSuggestions(parsedAddress, streets, 'address');
-}
-
-async function suggestStreets(context, parsedAddress) {
-  const search = { readings: listReadings(parsedAddress), limit: MAX_SUGGESTION_COUNT };
-  return buildStreetSuggestions(parsedAddress, await listStreets(context, search), 'street');
+  const exactStreets = houseNumber ? await listStreetsWithNumber(context, search) : [];
+  const otherStreets =
+    exactStreets.length < MAX_SUGGESTION_COUNT ? await listStreets(context, search) : [];
+  const isListed = (street) =>
+    exactStreets.some(({ name, city }) => name === street.name && city === street.city);
+  return [
+    ...buildStreetSuggestions(parsedAddress, exactStreets, 'address'),
+    ...buildStreetSuggestions(
+      parsedAddress,
+      otherStreets.filter((street) => !isListed(street)),
+      'street',
+    ),
+  ].slice(0, MAX_SUGGESTION_COUNT);
 }
 
 // Without this check, "120 Main St" would be completed as "120 Main, Standish".
@@ -104,11 +111,11 @@ async function suggestSimilarAddresses(context, parsedAddress) {
   );
 }
 
-const STRATEGIES = [suggestExactAddresses, suggestStreets, suggestTowns, suggestSimilarAddresses];
+const STRATEGIES = [suggestStreets, suggestTowns, suggestSimilarAddresses];
 
 /** Completes a partly typed address, using the first strategy that has a result. */
 export async function suggestAddresses(context, query) {
-  const parsedAddress = parseAddress(query.replace(PARTIAL_POSTCODE_PATTERN, ''), {
+  const parsedAddress = parseAddress(query.replace(UNFINISHED_ENDING_PATTERN, ''), {
     isPartial: true,
   });
   const { tokens, stateCode } = parsedAddress;
