@@ -5,14 +5,17 @@ const { API_URL } = require('./environment');
 
 const ADMIN_VIEWPORT = { width: 1180, height: 820 };
 
+async function signInWithPassword(page, { email, password }) {
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByLabel('Password').fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.waitForURL((url) => !url.pathname.includes('/sign-in'));
+}
+
 /** Opens an admin `path`, such as /admin/pickups, as the sample staff account. */
 async function openAdmin(page, path) {
   await page.goto(`${API_URL}${path}`);
-  if (!page.url().includes('/admin/sign-in')) return;
-  await page.getByLabel('E-mail address').fill(accounts.staff.email);
-  await page.getByLabel('Password').fill(accounts.staff.password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  await page.waitForURL((url) => !url.pathname.includes('/sign-in'));
+  if (page.url().includes('/admin/sign-in')) await signInWithPassword(page, accounts.staff);
 }
 
 async function expectNoAxeViolations(page) {
@@ -23,4 +26,4 @@ async function expectNoAxeViolations(page) {
   expect.soft(descriptions, `axe violations on ${page.url()}`).toEqual([]);
 }
 
-module.exports = { ADMIN_VIEWPORT, expectNoAxeViolations, openAdmin };
+module.exports = { ADMIN_VIEWPORT, expectNoAxeViolations, openAdmin, signInWithPassword };

@@ -51,6 +51,8 @@ export function createSessionLoader({ config, database }) {
     resave: false,
     saveUninitialized: false,
     rolling: true,
+    // Reads X-Forwarded-Proto, without which no Secure cookie is set behind a TLS proxy.
+    proxy: true,
     cookie: {
       path: '/admin',
       sameSite: 'lax',

@@ -15,15 +15,18 @@ beforeEach(async () => {
 });
 
 describe('the receipt list', () => {
-  it.each(['coombs bea', 'bea@exam'])('finds a donor by "%s"', async (searchText) => {
-    await createReceipt(server);
-    await createReceipt(server, { donorName: 'Bea Coombs', email: 'bea@example.org' });
+  it.each(['coombs bea', 'bea@exam', 'Bea@Example.org', 'co'])(
+    'finds a donor by "%s"',
+    async (searchText) => {
+      await createReceipt(server);
+      await createReceipt(server, { donorName: 'Bea Coombs', email: 'bea@example.org' });
 
-    const text = await staff.getText(`/admin/receipts?q=${searchText}`);
+      const text = await staff.getText(`/admin/receipts?q=${searchText}`);
 
-    expect(text).toContain('Bea Coombs');
-    expect(text).not.toContain('Alex Morin');
-  });
+      expect(text).toContain('Bea Coombs');
+      expect(text).not.toContain('Alex Morin');
+    },
+  );
 
   it('finds a receipt by its number', async () => {
     const { number } = await createReceipt(server);

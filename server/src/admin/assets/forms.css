@@ -165,7 +165,12 @@ input.form-control[autocomplete='one-time-code'] {
 
 .filter-search {
   position: relative;
-  flex: 1 1 11rem;
+  flex: 1 1 10rem;
+}
+
+.filter-bar .form-select {
+  max-width: 8.5rem;
+  text-overflow: ellipsis;
 }
 
 .filter-search .form-control {

@@ -34,13 +34,20 @@ export function readFilters(request, choices = {}) {
   return filters;
 }
 
+// A trigram index can find one or two characters only at the start of a word.
+function buildLikePatterns(word) {
+  const text = word.replace(/[\\%_]/g, '\\$&');
+  return word.length < 3 ? [`${text}%`, `% ${text}%`] : [`%${text}%`];
+}
+
 /** Returns a knex `where` callback that requires each word of `searchText` in one of `columns`. */
 export function matchSearch(columns, searchText) {
   return (builder) => {
     for (const word of searchText.split(/\s+/).filter(Boolean)) {
-      const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
       builder.where((alternatives) => {
-        for (const column of columns) alternatives.orWhereILike(column, pattern);
+        for (const pattern of buildLikePatterns(word)) {
+          for (const column of columns) alternatives.orWhereILike(column, pattern);
+        }
       });
     }
   };

@@ -49,7 +49,11 @@ function selectRequests({ database }, table, range) {
 }
 
 export function selectPickupRows(context, range) {
-  const itemCount = context.database('receipts').whereRaw('id = receipt_id').select('itemCount');
+  const itemCount = context
+    .database('receipts')
+    .whereRaw('id = receipt_id')
+    .whereNull('voidedAt')
+    .select('itemCount');
   return selectRequests(context, 'pickups', range).select('*', itemCount.as('itemCount'));
 }
 
