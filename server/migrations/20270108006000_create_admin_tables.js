@@ -29,6 +29,8 @@ export async function up(knex) {
       where email_status <> 'sent' and voided_at is null;
     create index receipts_search on receipts using gin (donor_name gin_trgm_ops, email gin_trgm_ops)
       with (fastupdate = off);
+
+    create index pickups_wanting_certificate on pickups (completed_date) where wants_certificate;
   `);
 }
 
@@ -36,5 +38,6 @@ export async function down(knex) {
   await knex.raw(`
     drop table audit_entries, admin_sessions;
     drop index receipts_by_date, receipts_by_source, receipts_void, receipts_unsent, receipts_search;
+    drop index pickups_wanting_certificate;
   `);
 }

@@ -1,15 +1,11 @@
 .card {
-  margin-bottom: 16px;
+  margin: 0 0 16px;
   overflow: clip;
   border: 1px solid var(--border);
   border-radius: var(--largeRadius);
   background: var(--surface);
   box-shadow: 0 1px 4px rgb(16 35 28 / 5%);
   color: inherit;
-}
-
-.card + .card {
-  margin-top: 0;
 }
 
 .card-heading {
@@ -61,7 +57,7 @@
 }
 
 .stat strong {
-  font-size: 1.375rem;
+  font-size: clamp(1.125rem, 3.2cqw, 1.375rem);
   font-weight: 800;
 }
 
@@ -190,6 +186,10 @@
   font-weight: 700;
   letter-spacing: 0.04em;
   text-transform: uppercase;
+}
+
+.data-table td.text-break {
+  min-width: 11rem;
 }
 
 .data-table tbody tr {

@@ -1,8 +1,10 @@
 .shell {
+  --panelWidth: 13.75rem;
+
   display: grid;
-  grid-template-columns: 13.75rem minmax(0, 1fr);
+  grid-template-columns: var(--panelWidth) minmax(0, 1fr);
   min-height: 100dvh;
-  background: linear-gradient(90deg, var(--panel) 13.75rem, var(--background) 0);
+  background: linear-gradient(90deg, var(--panel) var(--panelWidth), var(--background) 0);
 }
 
 .side-panel {
@@ -222,6 +224,52 @@
   width: 100%;
   min-height: 52px;
   margin-bottom: 12px;
+}
+
+/* On an upright tablet the sidebar becomes a rail, which leaves tables their width. */
+@media (min-width: 701px) and (max-width: 1023px) {
+  .shell {
+    --panelWidth: 5.75rem;
+  }
+
+  .side-panel {
+    padding: 8px 6px;
+  }
+
+  .brand,
+  .brand:hover {
+    justify-content: center;
+    gap: 0;
+    font-size: 0;
+  }
+
+  .side-link {
+    flex-direction: column;
+    justify-content: center;
+    gap: 2px;
+    min-height: 56px;
+    font-size: 0.75rem;
+  }
+
+  .side-link .count {
+    position: absolute;
+    top: 4px;
+    left: 60%;
+    padding: 0 6px;
+  }
+
+  .side-account {
+    justify-content: center;
+    padding-left: 0;
+  }
+
+  .side-account span {
+    display: none;
+  }
+
+  .main {
+    padding-inline: 20px;
+  }
 }
 
 @media (max-width: 700px) {
