@@ -31,7 +31,7 @@ export default function NewsScreen({ navigation }) {
   );
 
   return (
-    <Screen title="News" subtitle="Stories and updates from around Maine">
+    <Screen title="News" subtitle="Stories from around Maine">
       <QueryContent query={query} skeleton={<CoverSkeleton rowCount={3} />}>
         {() => (
           <SplitView

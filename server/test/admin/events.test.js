@@ -46,6 +46,14 @@ describe('saving an event', () => {
     expect(await server.database('events')).toEqual([]);
   });
 
+  it('refuses to move a published event into the past', async () => {
+    await publishEvent();
+
+    const response = await staff.post(EVENT_PATH, { ...DRAFT, date: '2010-04-17' });
+
+    expect(getPageText(response)).toContain('That time has already passed.');
+  });
+
   it('keeps its point while the address is unchanged', async () => {
     await publishEvent();
 

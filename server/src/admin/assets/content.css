@@ -25,6 +25,11 @@
   margin: 0;
 }
 
+.preview-column {
+  position: sticky;
+  top: 16px;
+}
+
 .story-preview {
   display: block;
   width: 100%;

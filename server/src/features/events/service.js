@@ -3,13 +3,28 @@ import { runInTransaction } from '../../context.js';
 import { Problem, STATUS_CONFLICT } from '../../http/problems.js';
 import { notifySubscribers } from '../notifications/service.js';
 import { EVENT_ENDED, EVENT_ENDS_TOO_EARLY } from './problems.js';
+import { findEvent } from './queries.js';
+
+/** A mistyped date would unlist the event, and every phone would then delete its reminder. */
+async function assertNotMovedToPast(context, { id, endsAt }) {
+  const now = context.clock.now();
+  const previousEvent = await findEvent(context, id);
+  if (previousEvent?.status === 'published' && previousEvent.startsAt > now && endsAt <= now) {
+    throw new Problem(
+      EVENT_ENDED,
+      `endsAt must be in the future; received ${endsAt.toISOString()}`,
+    );
+  }
+}
 
 /** Creates a draft, or changes an event without changing its status. */
-export async function saveEvent({ database }, event) {
+export async function saveEvent(context, event) {
   if (event.endsAt <= event.startsAt) {
     throw new Problem(EVENT_ENDS_TOO_EARLY, 'endsAt must be later than startsAt');
   }
-  const [savedEvent] = await database('events')
+  await assertNotMovedToPast(context, event);
+  const [savedEvent] = await context
+    .database('events')
     .insert(event, '*')
     .onConflict('id')
     .merge()
