@@ -25,7 +25,7 @@ function drawStoryPage(pdf, story, footer) {
 
   for (const block of story.body) {
     const isEmphasized = /^(##|>)/.test(block);
-    pdf.font(isEmphasized ? FONT_PATHS.display : FONT_PATHS.body).fontSize(12);
+    pdf.font(isEmphasized ? FONT_PATHS.display : FONT_PATHS.body).fontSize(14);
     pdf.fillColor(isEmphasized ? BRAND_COLORS.primary : BRAND_COLORS.text);
     pdf.text(toPlainText(block), { lineGap: 2 }).moveDown(0.6);
   }
