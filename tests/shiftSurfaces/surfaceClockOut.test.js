@@ -44,6 +44,16 @@ describe('Clock out on the iOS lock screen', () => {
     expect(await app.surfaces.listOutboxEntries()).toEqual([]);
   });
 
+  it('is sent by the background task while the app stays closed', async () => {
+    const app = await launchOnShift();
+    await screen.unmountAsync();
+    app.surfaces.tapLockScreenClockOut();
+
+    await app.device.backgroundTask.run();
+
+    await app.waitForServerShift(CLOSED_AT_TAP);
+  });
+
   it('is applied once when Swift has already sent it', async () => {
     const app = await launchOnShift();
     await createClockAction(app.surfaces.tapLockScreenClockOut());
