@@ -1,1 +1,10 @@
-export const documentRoutes = [];
+import HoursLetterScreen from '../../screens/documents/HoursLetterScreen';
+
+export const documentRoutes = [
+  {
+    name: 'HoursLetter',
+    component: HoursLetterScreen,
+    path: 'hours-letter',
+    requiresSession: true,
+  },
+];

@@ -22,9 +22,9 @@ function listReceiptDetails({ donorName, donationDate, itemCount, number, issueD
   ];
 }
 
-function buildSummary({ kind = 'receipt', issuer, voidedAt, verificationCode }, details) {
+function buildSummary({ issuer, voidedAt, verificationCode }, title, details) {
   return {
-    title: DOCUMENT_TITLES[kind],
+    title,
     issuerName: issuer.legalName,
     isVoid: voidedAt !== null,
     details: [...details, { label: 'Code', value: verificationCode }],
@@ -35,7 +35,10 @@ function buildSummary({ kind = 'receipt', issuer, voidedAt, verificationCode }, 
 export async function findPublicSummary(context, code) {
   const verificationCode = normalizeVerificationCode(code);
   const receipt = await context.database('receipts').where({ verificationCode }).first();
-  if (receipt) return buildSummary(receipt, listReceiptDetails(receipt));
+  if (receipt) return buildSummary(receipt, 'Donation receipt', listReceiptDetails(receipt));
   const document = await findDocument(context, { verificationCode });
-  return document && buildSummary(document, listDocumentDetails(document));
+  return (
+    document &&
+    buildSummary(document, DOCUMENT_TITLES[document.kind], listDocumentDetails(document))
+  );
 }
