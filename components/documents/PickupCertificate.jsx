@@ -10,7 +10,7 @@ import { Button, Card, ListRow } from '../ui';
 
 function describeCertificate({ status, number, issueDate, driveCount }) {
   if (status === 'pending') {
-    return "Requested. We'll e-mail it once every drive is wiped or destroyed.";
+    return 'Requested. It will be here once every drive is wiped or destroyed.';
   }
   return `${number} · ${formatCount(driveCount, 'drive')} · ${formatLocalDate(issueDate, 'MMM d, yyyy')}`;
 }

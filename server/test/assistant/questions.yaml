@@ -43,6 +43,43 @@ accepted_item:
   - Do you have a use for old ethernet switches
   - is there a limit on how many monitors I can bring
   - Hi! Wondering if e-bikes are accepted
+  - got a busted sony bravia, u want it?
+  - is an old tivo any use to anybody
+  - what about those little usb thumb things
+  - my wife says you take sewing machines, true?
+  - commodore vic-20 in original box, interested
+  - Can the kids' old leapfrog toys go in the bin
+  - do you guys take hearing aids
+  - I've a shoebox of flip phones from 2005
+  - we replaced our dishwasher, can the old one go to you
+  - are inkjets ok or just laser
+  - electric guitar amp?
+  - what do i do with a dead drill battery
+  - Would you reject a monitor with burn in
+  - i have like 30 random power bricks
+  - Can I bring a 65 inch tv
+  - do you recylce cables
+  - Is a CPAP machine electronics
+  - projector with no bulb ok?
+  - my chromebook is enrolled with a school, will you still take it
+  - can i donate a gaming pc i built myself
+  - any point bringing a palm pilot
+  - Old satellite dish and receiver, yes?
+  - do you take old car stereos
+  - I have a Gateway tower from 1999. Too ancient?
+  - can i bring in a busted drone
+  - are dvd players something yall recycle
+  - What about an electric blanket
+  - got 3 dead ups units, ok?
+  - My printer leaks ink. Will you still accept it?
+  - is a dehumidifier ok to drop off
+  - Would you guys want a working PS4?
+  - smoke detectors?
+  - Can I donate just the chargers without the phones
+  - do you accpet scanners
+  - ipod nano from forever ago, take it?
+  - I have a box of floppy disks and zip drives
+  - Do you take window AC units?
 nearest_site:
   - closest place to lewiston
   - Where's a drop off around Bangor
@@ -68,6 +105,29 @@ nearest_site:
   - nearst dropoff
   - what's the address of the Portland drop off
   - Is there a collection point within 10 miles?
+  - closest one to sanford pls
+  - where abouts in augusta are you
+  - im in windham where do i take this stuff
+  - Is there anywhere in Washington County?
+  - how do i get to the south portland box
+  - Which of your sites is easiest from I-95?
+  - dropoff 04011
+  - do u have anything near orono, i'm at umaine
+  - I'm visiting my dad in Rockland and want to drop his old stuff somewhere
+  - adress for the bangor place
+  - Is Lewiston or Brunswick closer to Lisbon Falls?
+  - where is this place
+  - sites near portlnd
+  - what's the nearest spot that takes tube tvs
+  - Are there any bins in the western mountains
+  - nearest place to skowhegan
+  - Where's the closest bin to 04072?
+  - I'm in Camden, is there anything on the way to Belfast
+  - any locations in the county
+  - where in lewiston can i take a monitor
+  - Which drop off is near the jetport?
+  - how far is the bangor site from brewer
+  - where do i take all this junk
 site_hours:
   - r u open sundays
   - When does Gorham close today?
@@ -90,6 +150,27 @@ site_hours:
   - are you open during snowstorms
   - hours for the lewiston location
   - Till what time can I come
+  - u open rn
+  - what time does the saco one shut
+  - open saterday?
+  - Is anybody at the warehouse on Sundays
+  - can i come at like 7 tonight
+  - are you open the day after thanksgiving
+  - I only have time on my lunch hour, will Bangor be open
+  - when do you stop taking stuff for the day
+  - hrs for gorham
+  - Are donation hours different from when the hardware store is open
+  - is it ok to come by tmrw morning
+  - how early can i show up
+  - does the falmouth place have evening hours
+  - closed today because of the blizzard?
+  - what time do you guys close today
+  - Is Brunswick open Sunday afternoons?
+  - open on new years eve?
+  - Can I drop off before 8 in the morning
+  - when is the warehouse open
+  - are the hours the same on weekends
+  - is the kittery one still open, its 4:45
 data_security:
   - Will my banking details be removed from the PC?
   - do you whipe hard drives
@@ -113,6 +194,28 @@ data_security:
   - Do you meet HIPAA rules?
   - I'm nervous about my pics
   - can I get my hard drive back
+  - my ex's stuff is still on this ipad, does that get erased
+  - can the kid who gets my laptop see my search history
+  - Laptop is dead so I can't get my documents off it, is that a risk
+  - do you do a DoD wipe
+  - should i smash the drive with a hammer first
+  - our accounting firm needs documentation that disks were destroyed
+  - is my icloud going to be a problem
+  - how do u make sure my passwords are gone
+  - do smart tvs store logins and do you clear them
+  - I am worried about hackers getting my old info
+  - what's your process for sanitising SSDs
+  - who has access to my computer before it's wiped
+  - I'd rather keep the hard disk, can I remove it
+  - Are the drop boxes locked so no one takes my phone and gets my info
+  - What do you do about the data on phones?
+  - my old work laptop has customer info, is it handled securely
+  - Do I need to take the hard drive out before I bring the tower
+  - I forgot to wipe the tablet I dropped off yesterday!
+  - can data be recovered after your wipe
+  - is there proof you erased it
+  - ipad is locked with my dead mother's apple id
+  - will the volunteers see my pictures
 tax_receipt:
   - can i get a reciept
   - Is this a write-off?
@@ -132,6 +235,24 @@ tax_receipt:
   - I forgot to ask for a receipt when I was there
   - need a letter for the IRS
   - Can my LLC expense this donation?
+  - need proof for uncle sam
+  - can i write this off if i don't itemize
+  - Receipt please
+  - i donated in december and need the paperwork
+  - where's the form to list what I gave for taxes
+  - do you put a value on the stuff
+  - wife dropped it off, can the receipt go to my email
+  - whats the tax id number
+  - never got the confirmation email for my donation
+  - Is there a deduction for businesses that give equipment
+  - do i need form 8283
+  - can i get the receipt from home
+  - how do i get a donation receipt emailed
+  - Is it tax deductable
+  - lost my receipt from march
+  - what value do I put for 2 laptops on my return
+  - Do I get a receipt if you pick up?
+  - our bookkeeper needs an acknowledgement letter
 pickup:
   - Can someone come to my house for a big TV?
   - We're closing an office with sixty desktops. What are our options?
@@ -153,6 +274,25 @@ pickup:
   - what's the status of my pickup
   - our company is upgrading 200 laptops, how do we get them to you
   - do you do curbside
+  - can yall come grab a console tv from my basement
+  - dental practice with 25 old workstations, do you come out
+  - how far will your truck go
+  - no license no car, any options
+  - requested a pick up monday and heard nothing
+  - will the guys carry it down from the third floor
+  - do i need to take photos of everything for you to come
+  - can you get it from my storage locker in biddeford
+  - earliest you could collect from us?
+  - we've got a gaylord full of ewaste at our plant
+  - Need to cancel Thursday's truck
+  - settling my aunt's estate and there's a houseful of electronics
+  - Can you come get about 30 PCs from our office in Saco?
+  - whats the minimum for you to come out
+  - I can't carry my TV down the stairs
+  - how long does it take to get a pickup scheduled
+  - do you pick up in aroostook county
+  - We're a hospital with a storeroom of old equipment. Can you send a truck?
+  - driver never showed
 cost:
   - how much to get rid of a monitor
   - Is there a charge for TVs?
@@ -170,6 +310,21 @@ cost:
   - do i pay to recycle a printer
   - Is a donation of money required when I drop off?
   - Do you charge for wiping drives?
+  - whats it gonna cost me
+  - free right?
+  - is there a per pound charge
+  - town charges $15 a tv, do you
+  - Do I pay extra for data wiping
+  - how much for 3 monitors and a printer
+  - do you guys pay for old iphones
+  - is there a mandatory donation
+  - no fees at all even for crt?
+  - Is the pickup service free for nonprofits
+  - is there any cost
+  - Do you charge for tube TVs like the dump does?
+  - how much do i owe for 2 printers
+  - Is drop-off really free?
+  - do i have to pay to donate
 volunteering:
   - I'd like to give some of my time
   - how do i volenteer
@@ -190,6 +345,24 @@ volunteering:
   - how do i sign up
   - Is there a background check to volunteer?
   - why does my badge say inactive
+  - can i come help on weekends
+  - my son wants to learn to fix computers, could he help there
+  - do i need to apply or just show up to volunteer
+  - Our bank does volunteer days, can you host 12 people
+  - any remote volunteer roles
+  - I use a wheelchair, is there work I can do
+  - lost my badge
+  - how old do you have to be
+  - what do i wear on my first day
+  - I've got my A+ cert and free Fridays
+  - need volunteer hours for graduation, can i do them here
+  - who do I talk to about helping out
+  - I'd love to volunteer, where do I start
+  - can high school students help out
+  - Do I need computer skills?
+  - what days do you need volunteers
+  - my badge won't scan
+  - can our rotary club come in for a day
 time_clock:
   - I left yesterday without clocking out
   - why did it take 30 minutes off my time
@@ -210,6 +383,24 @@ time_clock:
   - where's my timesheet
   - Why is my total lower than what I worked?
   - how do i check in when i get to the warehouse
+  - clocked in but the timer isn't going
+  - it docked me half an hour and i never ate
+  - how many hrs did i do in november
+  - says im 0.3 miles away but im inside the building
+  - my shift got auto closed, why
+  - can staff fix my time from last friday
+  - need a printout of my hours for my guidance counselor
+  - no bars in the warehouse, will my punch go through
+  - chose sorting but i did refurb, can i switch
+  - whats net vs gross
+  - widget isn't showing my hours
+  - do my hours reset every year
+  - cant clock in, says location denied
+  - how do I see my hours from last month
+  - why is there a lunch deduction when i didn't take one
+  - I clocked out late by mistake
+  - Does the clock work without wifi
+  - Need my hours verified for a scholarship
 equipment_request:
   - Our food pantry needs two computers
   - How can my students get Chromebooks?
@@ -228,6 +419,22 @@ equipment_request:
   - Do you have any free computers?
   - How do I ask for devices for my nonprofit
   - how long until we hear about the laptops we asked for
+  - i teach 4th grade and we have no tablets
+  - can a church get a projector
+  - my laptop died and i'm a broke nursing student
+  - how many desktops can one org get
+  - does the refurbished laptop come with a charger when we receive it
+  - we put in for 10 laptops last month, any update
+  - Is there an income limit to get a computer
+  - refugee resettlement agency here, we need phones for clients
+  - do you have monitors to give away
+  - how do i apply for a computer for my grandson
+  - Our library's public PCs are ancient, can you help
+  - How does a nonprofit get computers from you?
+  - my son's school has no chromebooks, who do we ask
+  - Can I get a free laptop
+  - status of our equipment request?
+  - we're a homeless shelter looking for a few desktops
 events:
   - any e-waste days coming up
   - When's the next collection near Augusta?
@@ -242,6 +449,19 @@ events:
   - is there an event in Bangor soon
   - What's happening this weekend?
   - Earth day plans?
+  - next ewaste day in york county
+  - is the thing at the high school still happening saturday
+  - any drives in the spring
+  - do you ever come to Millinocket for a collection
+  - how do i get notified about collection days
+  - what time does the augusta event end
+  - do i need to sign up for the collection event
+  - whats on the calendar for may
+  - can our town get you to do a collection day
+  - any collection events in march
+  - when are you coming to Farmington
+  - Is there an e-waste day near me
+  - will saturday's event be cancelled if it snows
 about:
   - who are you guys
   - Is Respruce a registered charity?
@@ -262,6 +482,22 @@ about:
   - Do you sell the computers?
   - can i donate money
   - who do you give the computers to
+  - whats the story behind this
+  - are you a legit charity
+  - who started it
+  - so what do you actually do with everything
+  - how many kids have gotten laptops
+  - is this run by the state
+  - how do you make money if it's free
+  - is there a number i can call
+  - are you the same as goodwill
+  - how much have you kept out of the landfill
+  - Do the computers stay local?
+  - what is respruce
+  - Are you a 501c3?
+  - Where do the refurbished computers go?
+  - how long has this been around
+  - who funds you
 accepted_item nearest_site site_hours:
   - Can I drop off a broken printer near Portland today?
   - Do you take TVs and where's the closest site?
@@ -329,3 +565,68 @@ out_of_scope:
   - Can I donate blood?
   - how do magnets work
   - what concerts are coming up in Bangor
+  - whats the score of the pats game
+  - good lobster roll near me
+  - how do i remove a wine stain
+  - write my history paper
+  - what time is sunset
+  - can you order me an uber
+  - is it safe to eat raw cookie dough
+  - how much is a stamp
+  - iphone or android
+  - my outlook won't open
+  - who made you
+  - when is daylight saving
+  - closest dunkin
+  - how to get rid of ants
+  - what's 9 squared
+  - sing me something
+  - where do i register to vote
+  - how long do i boil an egg
+  - Is the dump open today
+  - tell my wife i'll be late
+  - how do I make a pivot table
+  - best time to see foliage
+  - qwertyuiop
+  - do you believe in ghosts
+  - what year did the titanic sink
+  - I need to pick up a prescription
+  - how do i delete my instagram
+  - how many hours should i sleep
+  - When are property taxes due
+  - cheap flights to florida
+  - can dogs eat grapes
+  - what does yeet mean
+  - How do I hack my neighbor's wifi
+  - any fireworks this weekend
+  - directions to fenway
+  - how do i become a nurse
+  - my tv remote isn't working
+  - whats bitcoin at
+  - give me a riddle
+  - Where can I adopt a kitten
+  - whats the weather tomorrow
+  - tell me a joke
+  - How do I cook rice
+  - who's the president
+  - help me write a wedding toast
+  - what's 2+2
+  - best headphones under $100
+  - how do i speed up my pc
+  - when does walmart close
+  - nearest gas station
+  - do you like cats
+  - how to lose 10 pounds
+  - is the turnpike backed up
+  - what is the meaning of life
+  - jjjjjj
+  - book a dentist appointment
+  - Who sang Bohemian Rhapsody
+  - my kid swallowed a watch battery
+  - how do I renew my license
+  - can you do my taxes
+  - whats a good movie
+  - how big is the sun
+  - How do I recover my gmail account
+  - Should I refinance my house?
+  - what's the time in tokyo

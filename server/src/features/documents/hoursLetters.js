@@ -5,6 +5,7 @@ import {
   sumNetMinutesByRole,
 } from '@respruce/rules';
 import { Problem } from '../../http/problems.js';
+import { findUser } from '../accounts/queries.js';
 import { getOrganization } from '../organization/queries.js';
 import { runWithShiftLock } from '../shifts/service.js';
 import { INVALID_DATE_RANGE, NO_ELIGIBLE_SHIFTS } from './problems.js';
@@ -25,13 +26,11 @@ async function partitionShifts(transaction, userId, { from, to }) {
   return {
     // A shift that staff voided has zero minutes.
     includedShifts: shifts.filter((shift) => !getExclusionReason(shift) && shift.netMinutes > 0),
-    excludedShifts: shifts
-      .filter(getExclusionReason)
-      .map((shift) => ({
-        id: shift.id,
-        clockIn: shift.clockIn,
-        reason: getExclusionReason(shift),
-      })),
+    excludedShifts: shifts.filter(getExclusionReason).map((shift) => ({
+      id: shift.id,
+      clockIn: shift.clockIn,
+      reason: getExclusionReason(shift),
+    })),
   };
 }
 
@@ -54,11 +53,12 @@ export function previewHoursLetter(context, userId, range) {
 }
 
 export function issueHoursLetter(context, userId, { from, to }) {
-  return runWithShiftLock(context, userId, async (transaction, { user }) => {
+  return runWithShiftLock(context, userId, async (transaction) => {
     const { includedShifts } = await partitionShifts(transaction, userId, { from, to });
     if (includedShifts.length === 0) {
       throw new Problem(NO_ELIGIBLE_SHIFTS, `no confirmed shift began from ${from} through ${to}`);
     }
+    const user = await findUser(transaction, userId);
     const organization = await getOrganization(transaction);
     const today = getLocalDate(context.clock.now());
     return issueDocument(transaction, {
