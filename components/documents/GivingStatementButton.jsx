@@ -11,7 +11,8 @@ export default function GivingStatementButton({ taxYear }) {
       isCompact
       variant="secondary"
       icon="file-document-outline"
-      label={`Get ${taxYear} giving statement`}
+      label="Statement"
+      aria-label={`Get ${taxYear} giving statement`}
       isBusy={isPending}
       onPress={() => shareStatement(taxYear)}
     />

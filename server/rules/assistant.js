@@ -12,9 +12,9 @@ const UNIT = '\\.?,?\\s*(?:(?:apt|apartment|unit|suite|ste)\\b\\.?|#)\\s*#?\\w+'
 
 const PERSONAL_DATA_PATTERNS = {
   email: /[^\s@]+@[^\s@]*[^\s@.,?!]/g,
-  coordinates: /-?\d{1,3}\.\d{3,}/g,
   internationalPhone: /\+\d[\d\s().-]{6,}\d/g,
   nationalPhone: /(?:\b1[\s.-]?\(?|\(|\b)\d{3}\)?[\s./-]*\d{3}[\s.-]*\d{4}(?!\d)/g,
+  coordinates: /-?\b\d{1,2}\.\d{3,}/g,
   localPhone: /\b\d{3}[\s.-]?\d{4}\b/g,
   postOfficeBox: /\bp\.?\s?o\.?\s*box\s*#?\d+/gi,
   // A leading zero marks a ZIP code, not a house number.

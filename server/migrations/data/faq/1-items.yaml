@@ -67,13 +67,17 @@
   keywords: >-
     accepted items, what items, which items, what electronics, what devices, what can I donate, what
     can I bring, what can I drop off, what can I recycle, what do you take, what do you accept, kind
-    of electronics, type of electronics, kind of stuff, kind of things, what is accepted
+    of electronics, type of electronics, kind of stuff, kind of things, what is accepted, take
+    electronics, accept electronics, accept donations, take donations, take ewaste, accept ewaste,
+    recycle electronics, recycle ewaste, donate electronics
   phrasings: |
     What kinds of things do you accept?
     Which electronics do you take?
     Is there a list of what you take?
     What sort of equipment are you looking for?
     What donations do you need most?
+    Do you accept donations of old electronics?
+    Can I donate some stuff?
 
 - topic: accepted_item
   question: Is there anything you don't take?

@@ -12,7 +12,7 @@
     center, donation center, place I can, local drop off, collection point, collection site, drop
     off place, drop off bin, spots, branch, facility, facilities, your sites, in area, neighborhood,
     county, where in, where does one, where would I, where could I, where are you, where is {place},
-    is close, walking distance, zip, how many miles, within miles
+    is close, walking distance, how many miles, within miles, zip code
   phrasings: |
     {place}
     I live in {place}.
@@ -267,8 +267,8 @@
 - topic: events
   question: Can I get a reminder about an event?
   answer: >-
-    Yes. Open Events and turn on Remind for the one you want. Your phone notifies you 24 hours
-    before it starts.
+    Open Events and turn on Remind for the one you want. Your phone notifies you 24 hours before it
+    starts.
   keywords: remind, reminder, notify, alert
   phrasings: |
     How do I hear about upcoming events?

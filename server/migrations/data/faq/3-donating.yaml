@@ -1,8 +1,9 @@
 - topic: data_security
   question: Is my data wiped?
   answer: >-
-    Every drive we receive is securely wiped before the device is reused. A drive that can't be
-    wiped is physically destroyed.
+    Devices stay in locked storage, and nobody opens your files. Every working drive, phone and
+    tablet is erased following NIST SP 800-88, then checked. A drive that can't be wiped is
+    physically destroyed.
   keywords: >-
     data, wipe, erase, privacy, private, personal information, personal info, personal files,
     personal stuff, sensitive, confidential, identity, secure, sanitize, overwrite, scrub, recover,
@@ -55,8 +56,9 @@
 - topic: data_security
   question: Should I erase my device first?
   answer: >-
-    You don't have to: we wipe or destroy every drive, even in a device that won't turn on. Do back
-    up what you want to keep, sign out of your Apple or Google account, and take out SIM cards.
+    We wipe or destroy every drive, even in a device that won't turn on, so you don't have to erase
+    anything. Do back up what you want to keep, sign out of your Apple or Google account, and take
+    out SIM cards.
   keywords: >-
     factory reset, reset {item}, delete, need to wipe, should I wipe, have to wipe, need to erase,
     should I erase, not wipe, not erase, format, reformat, icloud, activation lock, sim, passcode,
@@ -75,9 +77,9 @@
 - topic: data_security
   question: Can I get a certificate of data destruction?
   answer: >-
-    Yes. Ask for one when you request a pickup. It lists each drive's serial number and whether it
-    was cleared, purged or destroyed, as NIST SP 800-88 names the methods. We e-mail it once every
-    drive is done.
+    You can ask for a data destruction certificate when you request a pickup. It lists each drive's
+    serial number and whether it was cleared, purged or destroyed, as NIST SP 800-88 names the
+    methods. We send it once every drive is done.
   keywords: >-
     certificate, destruction, certified, nist, dod, hipaa, ferpa, compliance, compliant, chain of
     custody, serial number, proof drives, proof of wipe, proof of destruction, proof data
@@ -172,8 +174,8 @@
 - topic: tax_receipt
   question: Can I get one statement for the whole year?
   answer: >-
-    Yes. Open My receipts and get the giving statement for that tax year. It is one PDF of all the
-    year's receipts.
+    Open My receipts and tap Statement beside the tax year. It is one PDF of all that year's
+    receipts.
   keywords: giving statement, annual statement, year end, yearly, donation history, all receipts
   phrasings: |
     I need a summary of everything I donated last year.
@@ -240,7 +242,7 @@
     shows whether your request is submitted, scheduled, completed or declined.
   keywords: >-
     pick up status, status of pick up, how much notice, in advance, far ahead, lead time, how soon,
-    pick up {day}, when is pick up, track pick up, pick up confirmed
+    pick up {day}, when is pick up, track pick up, pick up confirmed, driver never, truck never
   phrasings: |
     Has my pickup request been scheduled yet?
     When will the driver arrive?

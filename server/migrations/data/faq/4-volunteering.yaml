@@ -42,7 +42,7 @@
     help refurbish, help sort, volunteers do, wear, dress code, first day, volunteer work, volunteer
     jobs, any training, provide training, get trained, you train, know nothing about, not know
     anything about, not know much about, not good with, something I could do, something I can do,
-    anything I can do, beginner
+    anything I can do, beginner, computer skills, computer experience
   phrasings: |
     Do I need to know about {item} to volunteer?
     What kind of work or jobs would I be doing?
@@ -204,8 +204,8 @@
 - topic: time_clock
   question: Can I get proof of my volunteer hours?
   answer: >-
-    Yes. Open Shift history, tap Get an hours letter and choose the dates. The PDF lists each shift
-    and has a code that a school, court or employer can check online.
+    Open Shift history, tap Get an hours letter and choose the dates. The PDF lists each shift and
+    has a code that a school, court or employer can check online.
   keywords: >-
     hours letter, proof of hours, proof of volunteer hours, verify hours, verify volunteer hours,
     hours verified, verification, sign off, hours signed, export hours, print hours, record of
@@ -220,8 +220,9 @@
 - topic: time_clock
   question: Does the time clock work offline?
   answer: >-
-    Yes. Your phone saves the time and place of each clock-in or clock-out and sends it when you
-    reconnect. Reconnect within 24 hours, or you'll need to request a correction.
+    The time clock works offline. Your phone saves the time and place of each clock-in or clock-out
+    and sends it when you reconnect. Reconnect within 24 hours, or you'll need to request a
+    correction.
   keywords: >-
     offline, no signal, no service, no internet, no connection, without internet, no reception
   phrasings: |
@@ -231,8 +232,8 @@
 - topic: time_clock
   question: Can I clock in from my watch?
   answer: >-
-    Yes. The Apple Watch app clocks you in and out and shows your timer, totals and pass. On your
-    phone, widgets show your hours, and you can clock out from the lock screen.
+    The Apple Watch app clocks you in and out and shows your timer, totals and pass. On your phone,
+    widgets show your hours, and you can clock out from the lock screen.
   keywords: >-
     widget, live activity, watch app, from watch, on watch, from apple watch, from lock screen
   phrasings: |

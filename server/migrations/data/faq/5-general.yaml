@@ -202,7 +202,6 @@
     What should I have for lunch or dinner?
     Where can I eat, get a drink, get gas or get a haircut?
     My dog or cat is sick. Should I call the vet?
-    I need a doctor, a dentist, a lawyer or a hospital.
     My car makes a noise and the engine won't start.
     How do I pay my rent, my bill or my insurance?
     When is the game, the show or the next bus?
@@ -215,6 +214,7 @@
     Sorry honey, wrong chat. Call mom.
     Give me somebody's home address, personal number or password.
     What is there to do or see on a trip?
+    I need a doctor, a dentist or a lawyer.
 
 - topic: out_of_scope
   question: Hello

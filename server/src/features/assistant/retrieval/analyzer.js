@@ -1,20 +1,26 @@
 import { stemmer } from 'stemmer';
 import { createPhraseMatcher, isInsideLongerMatch } from './phrases.js';
-import { createSpellingCorrector, isEnglishWord } from './spelling.js';
+import { createSpellingCorrector, isCommonWord, isEnglishWord } from './spelling.js';
 import { ITEM_SLOT, SEPARATOR, splitWords, toSingular } from './words.js';
 
 // Lets "need twenty working laptops" match the keyword "need {item}".
 const MAX_KEYWORD_GAP_COUNT = 2;
 
-// "Brother" and "Nest" are brands, but "my brother" is not a printer.
-function isAmbiguousBrand(keyword) {
-  return /^[A-Z][a-z]+$/.test(keyword) && isEnglishWord(keyword.toLowerCase());
+function isEnglishBrand(text) {
+  return /^[A-Z][a-z]+$/.test(text) && isEnglishWord(text.toLowerCase());
+}
+
+/** Drops a brand that is an everyday word ("my brother") or describes another item ("Dell 24-inch monitor"). */
+function dropIncidentalBrands(matches, question) {
+  const otherMatches = matches.filter(({ isBrand }) => !isBrand);
+  if (otherMatches.length > 0) return otherMatches;
+  return matches.filter(({ text }) => !isCommonWord(text.toLowerCase()) || question.includes(text));
 }
 
 function listItemPhrases(entries, categories) {
   const categoryPhrases = categories.flatMap((category) => [
     ...category.name.split(' and ').map((text) => ({ text, category })),
-    ...category.keywords.map((text) => ({ text, category, isAmbiguous: isAmbiguousBrand(text) })),
+    ...category.keywords.map((text) => ({ text, category, isBrand: isEnglishBrand(text) })),
   ]);
   const unlistedPhrases = entries
     .filter(({ kind }) => kind === 'unlisted_item')
@@ -66,8 +72,7 @@ export function createAnalyzer(entries, categories) {
     const matches = findItems(words).filter(
       (match) => !isInsideLongerMatch(match, literalKeywords),
     );
-    const definiteMatches = matches.filter(({ isAmbiguous }) => !isAmbiguous);
-    const items = listHeadItems(definiteMatches.length > 0 ? definiteMatches : matches);
+    const items = listHeadItems(dropIncidentalBrands(matches, text));
 
     const generalizedWords = replaceItems(words, matches);
     const stems = generalizedWords.map(stemmer);

@@ -39,7 +39,7 @@ function listEvidence(analysis, { best, offTopicScore }, vocabulary) {
     unknownWordShare: unknownStems.length / (contentStems.length || 1),
     hasUnknownSubject: GENERIC_TOPICS.includes(best.id) && unknownStems.length > 0,
     hasDomainWord: stems.some((stem) => DOMAIN_STEMS.includes(stem)),
-    hasListedItem: items.some(({ category, isAmbiguous }) => category && !isAmbiguous),
+    hasListedItem: items.some(({ category }) => category),
     hasLocation: stems.includes(LOCATION_SLOT),
     refersToOrganization: refersToOrganization(analysis),
   };

@@ -8,13 +8,22 @@ const MIN_CORRECTED_LENGTH = 4;
 const MIN_ONE_EDIT_LENGTH = 5;
 const MIN_TWO_EDIT_LENGTH = 8;
 
+function loadWords(frequencyTiers) {
+  return new Set(
+    frequencyTiers.flatMap((tier) => [
+      ...wordLists[`english/${tier}`],
+      ...wordLists[`english/american/${tier}`],
+    ]),
+  );
+}
+
+const COMMON_WORDS = loadWords([10, 20]);
 // The tiers above 50 hold rare words, which in a question are more likely to be typos.
-const ENGLISH_WORDS = new Set(
-  [10, 20, 35, 40, 50].flatMap((tier) => [
-    ...wordLists[`english/${tier}`],
-    ...wordLists[`english/american/${tier}`],
-  ]),
-);
+const ENGLISH_WORDS = loadWords([10, 20, 35, 40, 50]);
+
+export function isCommonWord(word) {
+  return COMMON_WORDS.has(word);
+}
 
 export function isEnglishWord(word) {
   return ENGLISH_WORDS.has(word);
