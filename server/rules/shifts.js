@@ -1,7 +1,5 @@
 import { HOUR_MS, MINUTE_MS, getLocalDate } from './calendar.js';
 
-export * from './timesheet.js';
-
 export const CLOCK_IN_RADIUS_METERS = 200;
 export const LUNCH_MINUTES = 30;
 export const LUNCH_THRESHOLD_MINUTES = 6 * 60;
