@@ -1,42 +1,20 @@
 import { addMonthsToLocalMonth, formatLocalDate } from '@respruce/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Menu } from 'react-native-paper';
 import { useStyles } from '../../hooks/useAppTheme';
 import { radii, sizes } from '../../styles/theme';
 import { Icon, IconButton, SpringPressable, Text } from '../ui';
-
-function formatMonth(month) {
-  return formatLocalDate(`${month}-01`, 'MMMM yyyy');
-}
-
-function listMonthsDescending(firstMonth, lastMonth) {
-  const months = [lastMonth];
-  while (months.at(-1) > firstMonth) months.push(addMonthsToLocalMonth(months.at(-1), -1));
-  return months;
-}
+import MonthDialog from './MonthDialog';
 
 export default function MonthPicker({ month, firstMonth, lastMonth, onChange }) {
   const styles = useStyles(createStyles);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const monthText = formatLocalDate(`${month}-01`, 'MMMM yyyy');
 
   function handleSelect(selectedMonth) {
-    setIsMenuOpen(false);
+    setIsDialogOpen(false);
     onChange(selectedMonth);
   }
-
-  const menuButton = (
-    <SpringPressable
-      aria-label={`${formatMonth(month)}, choose a month`}
-      style={styles.menuButton}
-      onPress={() => setIsMenuOpen(true)}
-    >
-      <Text variant="label" maxFontSizeMultiplier={1.3}>
-        {formatMonth(month)}
-      </Text>
-      <Icon name="menu-down" color="secondaryText" />
-    </SpringPressable>
-  );
 
   return (
     <View style={styles.picker}>
@@ -46,29 +24,30 @@ export default function MonthPicker({ month, firstMonth, lastMonth, onChange }) 
         disabled={month <= firstMonth}
         onPress={() => onChange(addMonthsToLocalMonth(month, -1))}
       />
-      <Menu
-        visible={isMenuOpen}
-        anchor={menuButton}
-        anchorPosition="bottom"
-        contentStyle={styles.menu}
-        onDismiss={() => setIsMenuOpen(false)}
+      <SpringPressable
+        aria-label={`${monthText}, choose a month`}
+        style={styles.monthButton}
+        onPress={() => setIsDialogOpen(true)}
       >
-        {listMonthsDescending(firstMonth, lastMonth).map((listedMonth) => (
-          <Menu.Item
-            key={listedMonth}
-            title={formatMonth(listedMonth)}
-            accessibilityState={{ selected: listedMonth === month }}
-            trailingIcon={() => listedMonth === month && <Icon name="check" color="primary" />}
-            onPress={() => handleSelect(listedMonth)}
-          />
-        ))}
-      </Menu>
+        <Text variant="label" maxFontSizeMultiplier={1.3}>
+          {monthText}
+        </Text>
+        <Icon name="menu-down" color="secondaryText" />
+      </SpringPressable>
       <IconButton
         icon="chevron-right"
         label="Next month"
         disabled={month >= lastMonth}
         onPress={() => onChange(addMonthsToLocalMonth(month, 1))}
       />
+      {isDialogOpen && (
+        <MonthDialog
+          month={month}
+          firstMonth={firstMonth}
+          lastMonth={lastMonth}
+          onSelect={handleSelect}
+        />
+      )}
     </View>
   );
 }
@@ -82,6 +61,5 @@ const createStyles = ({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  menuButton: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  menu: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.border },
+  monthButton: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
 });

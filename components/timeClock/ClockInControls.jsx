@@ -17,7 +17,7 @@ export default function ClockInControls({ organization: { warehouse, shiftRoles 
   const isBlocked = BLOCKING_PERMISSION_STATUSES.includes(permissionStatus);
   const { mutate: clockIn, data: proximity, isPending, isError } = useClockIn(warehouse);
 
-  function renderMessage() {
+  function renderNotice() {
     const outcome = isError ? 'unavailable' : proximity?.outcome;
     if (isBlocked || RETRYABLE_OUTCOMES.includes(outcome)) {
       return (
@@ -37,11 +37,7 @@ export default function ClockInControls({ organization: { warehouse, shiftRoles 
         />
       );
     }
-    return (
-      <Text variant="caption" color="secondaryText">
-        We save your location only when you clock in and out.
-      </Text>
-    );
+    return null;
   }
 
   return (
@@ -51,7 +47,7 @@ export default function ClockInControls({ organization: { warehouse, shiftRoles 
         value={role}
         onChange={(newRole) => useLastRoleStore.setState({ lastRole: newRole })}
       />
-      {renderMessage()}
+      {renderNotice()}
       <Button
         icon="play-circle-outline"
         label={isPending ? 'Checking your location' : 'Clock in'}
@@ -59,6 +55,9 @@ export default function ClockInControls({ organization: { warehouse, shiftRoles 
         disabled={isBlocked}
         onPress={() => clockIn(role)}
       />
+      <Text variant="caption" color="secondaryText" align="center">
+        Clocking in and out saves your location
+      </Text>
     </>
   );
 }

@@ -55,8 +55,11 @@ test('shift history and corrections', async ({ page }) => {
   await page.getByText('Correction requests').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'time-clock/history-end');
   await pressButton(page, /choose a month/);
-  await saveScreenshot(page, 'time-clock/month-menu');
-  await page.getByRole('menuitem').nth(1).click();
+  await saveScreenshot(page, 'time-clock/month-dialog');
+  await page
+    .getByRole('radio', { name: /^[A-Z][a-z]{2}$/, checked: false })
+    .first()
+    .click();
 
   await pressButton(page, /30 min lunch/);
   await captureWhenVisible(page, 'on record', 'correction-form');

@@ -61,11 +61,11 @@ describe('Hours over several months', () => {
     expect(await screen.findByLabelText('December total: 2 h, 1 shift')).toBeOnTheScreen();
   });
 
-  it('jumps to a month from the menu', async () => {
+  it('jumps to a month from the dialog', async () => {
     const app = await fixture.openApp('shifts');
 
     await app.pressButton(/choose a month/);
-    await app.user.press(await screen.findByText('October 2026'));
+    await app.user.press(await screen.findByRole('radio', { name: 'Oct' }));
 
     expect(await screen.findByLabelText('October total: 4 h, 1 shift')).toBeOnTheScreen();
   });

@@ -8,19 +8,19 @@ import { createShiftDetailRouter } from './detailRoutes.js';
 import { listRoleOptions } from './entryForm.js';
 import { countWaitingItems, requirePerson, selectShifts } from './queries.js';
 
-const STATUS_LABELS = { open: 'On shift now', needs_review: 'Needs review' };
+const STATUS_FILTERS = ['open', 'needs_review'];
 
 export function createShiftAdminRouter(context) {
   const router = createSectionRouter();
 
   router.get('/shifts', async (request, response) => {
     await autoCloseOverdueShifts(context);
-    const choices = { status: STATUS_LABELS, role: await listRoleOptions(context) };
-    const filters = readFilters(request, choices);
+    const roles = await listRoleOptions(context);
+    const filters = readFilters(request, { status: STATUS_FILTERS, role: roles });
     const userId = getQueryText(request, 'userId');
     const person = userId && (await requirePerson(context, userId));
     response.render('shifts/list', {
-      choices,
+      roles,
       filters,
       person,
       page: await fetchListPage(request, selectShifts(context, { ...filters, userId })),
