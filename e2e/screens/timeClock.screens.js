@@ -25,7 +25,7 @@ test('time clock', async ({ page }) => {
   const clockInMs = Date.now() + 120 * MINUTE_MS;
   await page.clock.install({ time: clockInMs });
   await openPreview(page, '/volunteer', { account: 'volunteer' });
-  await captureWhenVisible(page, 'We save your location', 'off-shift');
+  await captureWhenVisible(page, 'saves your location', 'off-shift');
 
   await setDeviceState(page, { position: { ...WAREHOUSE, lat: 43.686 } });
   await pressButton(page, 'Clock in');

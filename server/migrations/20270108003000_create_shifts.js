@@ -33,6 +33,7 @@ export async function up(knex) {
     create index on shifts (user_id, local_date) include (role, net_minutes, status);
     create index on shifts (local_date) include (net_minutes);
     create index on shifts (clock_in, id);
+    create index on shifts (role, clock_in, id);
     create index on shifts (clock_in) where needs_review;
 
     create table clock_actions (
