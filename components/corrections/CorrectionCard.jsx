@@ -58,8 +58,9 @@ export default function CorrectionCard({ correction }) {
           <StatusPill label={label} tint={tint} />
         </View>
         <Text variant="caption" color="secondaryText">
-          {correction.role} · {formatShiftTimes(correction)} · {formatMinutes(netMinutes)}
+          {correction.role} · {formatShiftTimes(correction)}
         </Text>
+        <Text variant="captionBold">{formatMinutes(netMinutes)} net</Text>
       </View>
       <Divider bold />
       <StatusTimeline steps={steps} />

@@ -60,7 +60,7 @@ describe('A correction request', () => {
     await submitForm(app);
     await app.pressButton('See my requests');
 
-    expect(await screen.findByText('Driving · 10:00 AM – 2:15 PM · 4 h 15 min')).toBeOnTheScreen();
+    expect(await screen.findByText('Driving · 10:00 AM – 2:15 PM')).toBeOnTheScreen();
     expect(screen.getByText('Pending')).toBeOnTheScreen();
   });
 

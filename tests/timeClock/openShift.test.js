@@ -1,5 +1,5 @@
 import { getInstant } from '@respruce/rules';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import Text from '../../components/ui/Text';
 import { WAREHOUSE_POSITION } from '../../dev/fakeGeolocation';
 import { endSession } from '../../services/session';
@@ -78,9 +78,8 @@ describe('Clock out', () => {
 
     await app.pressButton(/Shift history/);
 
-    expect(
-      await screen.findByRole('button', { name: /5 h 40 min.*6 h 10 min – 30 min lunch/ }),
-    ).toBeOnTheScreen();
+    const row = await screen.findByRole('button', { name: '6 h 10 min – 30 min lunch' });
+    expect(within(row).getByText('5 h 40 min')).toBeOnTheScreen();
     expect(await screen.findByLabelText('January total: 7 h 40 min, 2 shifts')).toBeOnTheScreen();
   });
 

@@ -77,6 +77,10 @@ describe('the shift list', () => {
     expect(text.match(/Dec \d+/g)).toEqual(['Dec 1']);
   });
 
+  it('says when no shift needs review', async () => {
+    expect(await staff.getText('/admin/shifts?status=needs_review')).toContain('Nothing to review');
+  });
+
   it('answers 404 for a userId that is not a UUID', async () => {
     expect((await staff.get('/admin/shifts?userId=maya')).status).toBe(404);
   });
@@ -169,6 +173,12 @@ describe('changing a shift', () => {
     expect(server.mailbox.getMessages()).toMatchObject([
       { to: volunteer.user.email, text: expect.stringContaining(ENTRY.reason) },
     ]);
+  });
+
+  it('offers to void a 20-second shift, which would block one added over it', async () => {
+    const shift = await recordShift({ clockOut: getTestInstant('09:00:20') });
+
+    expect(await staff.getText(`/admin/shifts/${shift.id}`)).toContain('Void this shift');
   });
 
   it('does not overwrite a clock-out that arrived after the page was opened', async () => {
