@@ -4,6 +4,7 @@ import { layOutText } from './text.js';
 
 const CELL_PADDING = { x: 6, y: 5 };
 const HEADING_HEIGHT = 22;
+const TABLE_GAP = 16;
 
 function layOutColumns(columns) {
   const ratioTotal = columns.reduce((total, column) => total + column.widthRatio, 0);
@@ -36,9 +37,10 @@ function layOutRow(pdf, layouts, cells, styleName, fillColor) {
 
 /**
  * Draws a table that repeats its header on each page and never splits a row. The heading stays with
- * the first row and `totalRow` with the last. A cell is a text or `[text, caption]`.
+ * the first row; `totalRow` and the next `trailingHeight` points stay with the last.
+ * A cell is a text or `[text, caption]`.
  */
-export function drawTable(pdf, { heading, columns, rows, totalRow }) {
+export function drawTable(pdf, { heading, columns, rows, totalRow }, trailingHeight) {
   const layouts = layOutColumns(columns);
   const labels = columns.map((column) => column.label);
   const header = layOutRow(pdf, layouts, labels, 'tableHeader', BRAND_COLORS.tint);
@@ -49,7 +51,8 @@ export function drawTable(pdf, { heading, columns, rows, totalRow }) {
     const row = layOutRow(pdf, layouts, cells, 'tableCell');
     const isFirstRow = index === 0;
     const heightAbove = isFirstRow ? HEADING_HEIGHT + header.height : 0;
-    const heightBelow = total && index === rows.length - 1 ? total.height : 0;
+    const heightBelow =
+      index === rows.length - 1 ? (total?.height ?? 0) + TABLE_GAP + trailingHeight : 0;
     const isOnNewPage = ensureSpace(pdf, heightAbove + row.height + heightBelow);
     if (isFirstRow && heading) {
       layOutText(pdf, [[heading, 'heading']]).draw(PAGE.left, pdf.y);
@@ -59,5 +62,5 @@ export function drawTable(pdf, { heading, columns, rows, totalRow }) {
     row.draw();
   });
   total?.draw();
-  pdf.y += 20;
+  pdf.y += TABLE_GAP;
 }

@@ -115,8 +115,10 @@ export function renderPdf(
   if (isVoid) drawParagraphs(pdf, ['This document is void. Do not rely on it.', 'warning']);
   for (const text of paragraphs) drawParagraphs(pdf, [text, 'body']);
   drawSummaryPanel(pdf, details, `${verificationPageUrl}/${verificationCode}`);
-  for (const table of tables) drawTable(pdf, table);
-  for (const text of notes) drawParagraphs(pdf, [text, 'body']);
+  const noteParagraphs = notes.map((text) => [text, 'note']);
+  const notesHeight = layOutText(pdf, noteParagraphs).height;
+  for (const table of tables) drawTable(pdf, table, table === tables.at(-1) ? notesHeight : 0);
+  drawParagraphs(pdf, ...noteParagraphs);
 
   const footerLines = [
     `${fullTitle} ${reference}`,

@@ -19,6 +19,7 @@ describe('an answer about an item', () => {
     ['Do you take a Chromebook?', 'We take laptops,'],
     ['do u take labtops', 'We take laptops,'],
     ['Can I donate a laptop charger?', 'We take cables and chargers,'],
+    ['Can I donate a laptop without its charger?', 'We take laptops, working'],
     ['Do you take computers?', 'We take laptops and desktops,'],
     ["Can I donate my brother's Xbox?", 'We take game consoles,'],
   ])('names the category of "%s"', async (question, expectedText) => {
@@ -93,6 +94,20 @@ describe('an answer', () => {
     expect(await getAnswer('When is the next event?')).toMatch(
       /^Our next collection event is Spring roundup/,
     );
+  });
+
+  it.each([
+    ['Is there an event on Saturday?', "We're holding Spring roundup"],
+    ['Is there an event on Sunday?', 'No event is scheduled for April 18.'],
+  ])('checks the day in "%s"', async (question, expectedText) => {
+    server.clock.set('2027-04-14T12:00:00Z');
+    await createEvent(server, {
+      title: 'Spring roundup',
+      startsAt: '2027-04-17T13:00:00Z',
+      endsAt: '2027-04-17T17:00:00Z',
+    });
+
+    expect(await getAnswer(question)).toContain(expectedText);
   });
 
   it('leaves out a sentence whose data is not set', async () => {

@@ -100,7 +100,8 @@
   keywords: >-
     have to work, need to work, nonworking, non working, working condition, working order, too old,
     still want, obsolete, outdated, water damage, not work anymore, no longer works, broken ok,
-    broken okay, take broken, accept broken, donate broken, smoke free
+    broken okay, take broken, accept broken, donate broken, smoke free, printer leaks, printer is
+    leaking, leaks ink, leaking toner, toner is leaking, cartridge is leaking
   phrasings: |
     Do you take broken electronics?
     Is a dead {item} okay?
@@ -121,8 +122,7 @@
     Back up anything you want to keep, sign out of your Apple or Google account, and take out SIM
     cards. Bring chargers and cables if you have them, and tape the contacts of loose batteries.
   keywords: >-
-    prepare, prep, original box, box up, include {item}, without {item}, {item} need {item}, missing
-    {item}, original packaging, pack {item}
+    prepare, prep, box up, include {item}, {item} need {item}, original packaging, pack {item}
   phrasings: |
     What should I do before I drop off my {item}?
     Do I need to include the {item} with it?

@@ -82,7 +82,8 @@
     methods. We send it once every drive is done.
   keywords: >-
     certificate, destruction, certified, nist, dod, hipaa, ferpa, compliance, compliant, chain of
-    custody, serial number, proof drives, proof of wipe, proof of destruction, proof data
+    custody, serial number, proof drives, proof of wipe, proof of destruction, proof data, proof you
+    erased, proof you wiped, proof it was wiped
   phrasings: |
     Can you give us proof that the drives were wiped?
     Our auditor needs documentation that the data was destroyed.
@@ -267,7 +268,7 @@
     and our staff will tell you whether we can collect it.
   keywords: >-
     minimum for pick up, minimum number, minimum amount, how many items, enough for pick up, qualify
-    for pick up
+    for pick up, minimum for
   phrasings: |
     Will you pick up just one {item}?
     How big does a donation have to be for a pickup?

@@ -149,7 +149,8 @@
     clock out, never clocked, auto closed, correction, hours are wrong, wrong hours, missing hours,
     fix hours, edit hours, still clocked in, shift open, shift closed, without clocking, shift
     shows, hours not showing, hours not show, hours missing, hours are missing, fix time, correct
-    time, edit time, adjust hours, change hours, add hours
+    time, edit time, adjust hours, change hours, add hours, clocked out late, clocked out early,
+    clocked in late, wrong time
   phrasings: |
     My shift is still running from {day}.
     How do I correct a mistake in my hours?
@@ -224,7 +225,8 @@
     and sends it when you reconnect. Reconnect within 24 hours, or you'll need to request a
     correction.
   keywords: >-
-    offline, no signal, no service, no internet, no connection, without internet, no reception
+    offline, no signal, no service, no internet, no connection, without internet, no reception,
+    without wifi, no wifi, wifi is down, no bars
   phrasings: |
     Can I clock out with no signal?
     Will my shift sync later?

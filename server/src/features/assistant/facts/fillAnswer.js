@@ -1,4 +1,4 @@
-import { formatEventTime, sortByDistance } from '@respruce/rules';
+import { describeEvents } from './eventFacts.js';
 import { formatList, formatNames, joinSentences } from './sentences.js';
 import { describeClosures, describeSites } from './siteFacts.js';
 
@@ -36,24 +36,10 @@ function describeItems(inquiry) {
   if (paragraphs.length > 0) return { text: paragraphs.join('\n') };
   return {
     text: joinSentences([
-      "That's not on our list. We take nearly all electronics, so check with us before you bring it.",
+      "That's not on our list by that name. We take nearly all electronics, so try a more general word, or check with us before you bring it.",
       describeContact(inquiry).text,
     ]),
   };
-}
-
-function describeEvents({ events, origin, locality }) {
-  if (events.length === 0) return { text: 'No collection events are scheduled right now.' };
-  const formatEvent = (event) => `${event.title}: ${formatEventTime(event)}, at ${event.address}.`;
-  const [nextEvent] = events;
-  const [closestEvent] = origin ? sortByDistance(events, origin) : events;
-  const paragraphs = [`Our next collection event is ${formatEvent(nextEvent)}`];
-  if (closestEvent !== nextEvent) {
-    paragraphs.push(
-      `The closest one to ${locality?.name ?? 'you'} is ${formatEvent(closestEvent)}`,
-    );
-  }
-  return { text: paragraphs.join('\n') };
 }
 
 function describeImpact({ organization: { impact } }) {

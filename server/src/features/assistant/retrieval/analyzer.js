@@ -5,6 +5,7 @@ import { ITEM_SLOT, SEPARATOR, splitWords, toSingular } from './words.js';
 
 // Lets "need twenty working laptops" match the keyword "need {item}".
 const MAX_KEYWORD_GAP_COUNT = 2;
+const ABSENCE_WORDS = ['no', 'without', 'missing'];
 
 function isEnglishBrand(text) {
   return /^[A-Z][a-z]+$/.test(text) && isEnglishWord(text.toLowerCase());
@@ -33,6 +34,14 @@ function listHeadItems(matches) {
   return matches.filter(
     ({ indexes }) => !matches.some((other) => other.indexes.includes(indexes.at(-1) + 1)),
   );
+}
+
+/** Drops the bulb from "a projector with no bulb". */
+function dropAbsentItems(items, words) {
+  const presentItems = items.filter(
+    ({ indexes }) => !ABSENCE_WORDS.includes(words[indexes[0] - 1]),
+  );
+  return presentItems.length > 0 ? presentItems : items;
 }
 
 /** Replaces each run of item words with one ITEM_SLOT. */
@@ -72,7 +81,7 @@ export function createAnalyzer(entries, categories) {
     const matches = findItems(words).filter(
       (match) => !isInsideLongerMatch(match, literalKeywords),
     );
-    const items = listHeadItems(dropIncidentalBrands(matches, text));
+    const items = dropAbsentItems(listHeadItems(dropIncidentalBrands(matches, text)), words);
 
     const generalizedWords = replaceItems(words, matches);
     const stems = generalizedWords.map(stemmer);

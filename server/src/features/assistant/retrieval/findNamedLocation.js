@@ -11,17 +11,17 @@ function buildNamePattern(name) {
 }
 
 /** Returns a site's full name, then the short forms that people use, such as "Bayside". */
-function listSiteAliases({ name }, locality) {
+function listSiteAliases({ name, address }) {
   const words = name.split(' ');
-  const isDistinctive =
-    !isEnglishWord(words[0].toLowerCase()) && !locality?.name.includes(words[0]);
-  const firstTwoWords = words.slice(0, 2).join(' ');
-  return [
-    name,
-    firstTwoWords !== locality?.name && firstTwoWords,
-    isDistinctive && words[0],
+  const shortForms = [
+    words.slice(0, 2).join(' '),
+    !isEnglishWord(words[0].toLowerCase()) && words[0],
     name.match(/\bwarehouse\b/i)?.[0],
-  ].filter((alias) => alias && /\p{Letter}{3}/u.test(alias));
+  ];
+  // A short form that is also in the address, such as "Saco", names the town.
+  return [name, ...shortForms.filter((alias) => alias && !address.includes(alias))].filter(
+    (alias) => /\p{Letter}{3}/u.test(alias),
+  );
 }
 
 /**
@@ -31,7 +31,7 @@ function listSiteAliases({ name }, locality) {
 export async function findNamedLocation(context, question, locations) {
   const locality = await findLocalityInText(context, question);
   const [siteMatch] = locations
-    .flatMap((site) => listSiteAliases(site, locality).map((alias) => ({ site, alias })))
+    .flatMap((site) => listSiteAliases(site).map((alias) => ({ site, alias })))
     .filter(({ alias }) => buildNamePattern(alias).test(question))
     .sort((first, second) => second.alias.length - first.alias.length);
 
