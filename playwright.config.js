@@ -65,6 +65,8 @@ module.exports = defineConfig({
     },
     {
       command: `npm run dev:app -- --port ${PORTS.preview}`,
+      // Headless mode skips the download of React Native DevTools.
+      env: { EXPO_UNSTABLE_HEADLESS: '1' },
       // Requesting the bundle builds it before the first test starts.
       url: `${PREVIEW_URL}/index.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
       timeout: 600_000,

@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it would bundle all of Paper.
+import { configureFonts, DefaultTheme as PaperDefaultTheme } from 'react-native-paper';
 import { fontFamilies } from './theme';
 
 // Each weight is its own font family; a numeric fontWeight would make Android drop the family.
@@ -8,13 +9,13 @@ const paperFonts = configureFonts({
 });
 
 export function createPaperTheme({ isDark, colors, tints }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const { surface } = colors;
   return {
-    ...baseTheme,
+    ...PaperDefaultTheme,
+    dark: isDark,
     fonts: paperFonts,
     colors: {
-      ...baseTheme.colors,
+      ...PaperDefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: tints.green.fill,
@@ -25,6 +26,8 @@ export function createPaperTheme({ isDark, colors, tints }) {
       onBackground: colors.text,
       surface,
       onSurface: colors.text,
+      surfaceDisabled: colors.border,
+      onSurfaceDisabled: colors.outline,
       surfaceVariant: colors.border,
       onSurfaceVariant: colors.secondaryText,
       outline: colors.outline,

@@ -1,15 +1,17 @@
 // A "local date" is a calendar day with no time or offset, as a YYYY-MM-DD string.
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { format } from 'date-fns/format';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { ORGANIZATION_TIMEZONE } from './region.js';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** Formats a Date or ISO string with a date-fns pattern. */
+/** Formats a Date or ISO string with a date-fns pattern that has no timezone token. */
 export function formatInstant(instant, pattern, timezone = ORGANIZATION_TIMEZONE) {
-  return formatInTimeZone(new Date(instant), timezone, pattern);
+  // formatInTimeZone would put all of date-fns in the app's bundle.
+  return format(toZonedTime(new Date(instant), timezone), pattern);
 }
 
 export function getLocalDate(instant, timezone = ORGANIZATION_TIMEZONE) {
