@@ -1,4 +1,5 @@
 import { syncClockQueue } from '../services/clockQueue';
+import { syncEventReminders } from '../services/eventReminders';
 import { syncNotifications } from '../services/notificationSync';
 import { syncPendingReceipts } from '../services/pendingReceipts';
 import { saveQueryCache } from '../services/queryCache';
@@ -13,6 +14,7 @@ async function runBackgroundSync(device) {
     () => syncShiftSurfaces(device),
     syncPendingReceipts,
     () => syncNotifications(device.push),
+    () => syncEventReminders(device),
     // The system can suspend the app before the cache's throttled write.
     saveQueryCache,
   ];
