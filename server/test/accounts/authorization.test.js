@@ -1,10 +1,8 @@
 // Walks openapi.yaml, so a new operation is covered as soon as it is described there.
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
-import { parse } from 'yaml';
-import { OPENAPI_PATH } from '../../src/http/requestValidation.js';
 import { buildGuest, createSignedInUser } from '../factories/users.js';
+import { OPERATIONS } from '../support/operations.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 // An operation that omits `security` by mistake fails the test of this list.
@@ -30,16 +28,6 @@ const PUBLIC_OPERATION_IDS = [
   'requestSignInCode',
   'suggestAddresses',
 ];
-
-const { paths } = parse(readFileSync(OPENAPI_PATH, 'utf8'));
-const OPERATIONS = Object.entries(paths).flatMap(([path, pathItem]) =>
-  ['get', 'post', 'put', 'patch', 'delete']
-    .filter((method) => pathItem[method])
-    .map((method) => {
-      const { operationId, security = [] } = pathItem[method];
-      return { operationId, method, path, security };
-    }),
-);
 
 const server = setUpTestServer();
 

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@respruce/rules';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { insertAuditEntry } from '../../src/admin/audit/queries.js';
-import { inviteUser, replaceBadge } from '../../src/features/accounts/service.js';
+import { changeEmail, inviteUser, replaceBadge } from '../../src/features/accounts/service.js';
 import { setBadgePhoto } from '../../src/features/badges/photos.js';
 import { issueDocument } from '../../src/features/documents/service.js';
 import { createDownloadLink } from '../../src/features/downloads/service.js';
@@ -12,7 +12,7 @@ import { completeOrganization } from '../factories/organization.js';
 import { createPickup } from '../factories/pickups.js';
 import { createReceipt } from '../factories/receipts.js';
 import { createCorrectionRequest, createShift } from '../factories/shifts.js';
-import { createSignedInUser, createUser } from '../factories/users.js';
+import { createApiSession, createSignedInUser, createUser } from '../factories/users.js';
 import { buildPhoto } from '../support/pickupRequests.js';
 import { findTablesContaining } from '../support/searchDatabase.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -151,6 +151,16 @@ describe('DELETE /me', () => {
     expect(await server.database('shifts')).toMatchObject([
       { userId: user.id, status: 'closed', netMinutes: 180, inLat: null, inLng: null },
     ]);
+  });
+
+  it('deletes an application that was sent from an earlier address', async () => {
+    const user = await inviteUser(server, await createApplication(server));
+    await changeEmail(server, user.id, 'new@example.org');
+    const { token } = await createApiSession(server, user.id);
+
+    await deleteAccount({ Authorization: `Bearer ${token}` });
+
+    expect(await server.database('applications')).toEqual([]);
   });
 
   it('revokes the session', async () => {

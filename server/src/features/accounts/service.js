@@ -2,7 +2,7 @@ import { normalizeDisplayName } from '@respruce/rules';
 import { runInTransaction } from '../../context.js';
 import { Problem, requireRecord, STATUS_CONFLICT } from '../../http/problems.js';
 import { enqueueMessage } from '../../mail/jobs.js';
-import { decideApplications } from '../applications/queries.js';
+import { decideApplications, moveApplications } from '../applications/queries.js';
 import { generateBadgeCode } from '../badges/codes.js';
 import { revokeUserSessions } from '../sessions/tokens.js';
 import {
@@ -89,6 +89,8 @@ export function changeEmail(context, id, newEmail) {
     }
     const updatedUser = await updateUser(transaction, { id }, { email, passwordHash: null });
     await revokeUserSessions(transaction, id);
+    // Account deletion finds the person's applications by address.
+    await moveApplications(transaction, user.email, email);
     for (const message of buildEmailChangedMessages(updatedUser, user.email)) {
       await enqueueMessage(transaction, message);
     }

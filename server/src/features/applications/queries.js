@@ -20,6 +20,10 @@ export function decideApplications({ database, clock }, conditions, decision) {
     .returning('*');
 }
 
+export function moveApplications({ database }, previousEmail, email) {
+  return database('applications').where({ email: previousEmail }).update({ email });
+}
+
 export function deleteApplications({ database }, email) {
   return database('applications').where({ email }).delete();
 }
