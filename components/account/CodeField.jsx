@@ -32,6 +32,8 @@ export default function CodeField({ control, onComplete }) {
   const error = submitCount > submitCountAtEdit ? fieldState.error?.message : undefined;
 
   function handleChangeText(text) {
+    // A seventh keystroke would shift the digits and spend an attempt on a wrong code.
+    if (value.length === SIGN_IN_CODE_LENGTH && text.slice(0, -1) === value) return;
     const code = extractCode(text);
     setSubmitCountAtEdit(submitCount);
     onChange(code);

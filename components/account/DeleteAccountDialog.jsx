@@ -29,7 +29,7 @@ export default function DeleteAccountDialog({ onClose }) {
     >
       <Notice
         title="What we keep"
-        message="The organization keeps your shift history under your name, without locations. Receipts already issued stay as tax records."
+        message="The organization keeps your shift history under your name, without locations, and its log of staff decisions. Receipts already issued stay as tax records."
       />
       {mutation.isError && (
         <Notice tint="error" message={getErrorMessage(mutation.error, ERROR_MESSAGES)} />

@@ -16,7 +16,7 @@ export default function ResendCode({ codeRequest }) {
     <View style={styles.container}>
       {codeRequest.isSuccess && remainingSeconds > 0 ? (
         <Text variant="caption" color="secondaryText" align="center" style={styles.countdown}>
-          The code works for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Resend in 0:
+          The code works for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Resend&nbsp;in&nbsp;0:
           {String(remainingSeconds).padStart(2, '0')}
         </Text>
       ) : (

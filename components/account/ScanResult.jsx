@@ -7,7 +7,8 @@ import { getErrorMessage } from '../../utils/errorMessages';
 import { Button, Card, Icon, Text } from '../ui';
 import Avatar from './Avatar';
 
-const PICTURE_SIZE = 96;
+const PHOTO_SIZE = 96;
+const ICON_TILE_SIZE = 60;
 const ERROR_MESSAGES = {
   network_error: 'Checking a badge needs a connection. This one may or may not be valid.',
 };
@@ -62,15 +63,15 @@ export default function ScanResult({ scan, onRetry }) {
       <View style={styles.row}>
         {holder ? (
           <View>
-            <Avatar user={holder} size={PICTURE_SIZE} borderRadius={radii.card} />
+            <Avatar user={holder} size={PHOTO_SIZE} borderRadius={radii.card} />
             <View style={styles.checkMark}>
               <Icon name="check-bold" size={20} color="onPrimary" />
             </View>
           </View>
         ) : (
-          <View style={[styles.picture, !isSettled && { backgroundColor: fill }]}>
+          <View style={[styles.iconTile, !isSettled && { backgroundColor: fill }]}>
             {icon ? (
-              <Icon name={icon} size={48} color={color} />
+              <Icon name={icon} size={34} color={color} />
             ) : (
               <ActivityIndicator aria-hidden color={color} />
             )}
@@ -95,10 +96,10 @@ export default function ScanResult({ scan, onRetry }) {
 
 const createStyles = ({ colors }) => ({
   card: { minHeight: 186, justifyContent: 'center' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  picture: {
-    width: PICTURE_SIZE,
-    height: PICTURE_SIZE,
+  row: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', gap: spacing.md },
+  iconTile: {
+    width: ICON_TILE_SIZE,
+    height: ICON_TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,

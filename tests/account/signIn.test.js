@@ -66,6 +66,17 @@ describe('signing in with a code', () => {
     expect(codeInput).toHaveDisplayValue('');
   });
 
+  it('keeps a complete code through a lost connection and a seventh digit', async () => {
+    const { codeInput, code, setDeviceState } = await requestCode();
+    await setDeviceState({ isOnline: false });
+    await pasteCode(code);
+    await screen.findByText(/We can't reach Respruce/);
+
+    await pasteCode(`${code}7`);
+
+    expect(codeInput).toHaveDisplayValue(code);
+  });
+
   it('counts down before it offers a new code', async () => {
     await server.setTime('2027-03-02T09:00:00-05:00');
     await requestCode();
