@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { hasDraftContent, usePickupDraftStore } from '../../stores/pickupDraftStore';
-import { ConfirmDialog, IconButton } from '../ui';
+import { Button, ConfirmDialog } from '../ui';
 
-export default function DiscardDraftButton({ onDiscard }) {
+export default function DiscardDraftButton({ disabled, onDiscard }) {
   const hasContent = usePickupDraftStore(hasDraftContent);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -14,8 +14,10 @@ export default function DiscardDraftButton({ onDiscard }) {
   if (!hasContent) return null;
   return (
     <>
-      <IconButton
-        variant="header"
+      <Button
+        variant="text"
+        isCompact
+        disabled={disabled}
         icon="trash-can-outline"
         label="Discard draft"
         onPress={() => setIsConfirming(true)}
@@ -23,7 +25,7 @@ export default function DiscardDraftButton({ onDiscard }) {
       <ConfirmDialog
         isVisible={isConfirming}
         title="Discard this draft?"
-        message="The photos and details you added will be removed from Respruce."
+        message="It hasn't been sent. Its photos and details won't be saved."
         cancelLabel="Keep editing"
         confirmLabel="Discard"
         isDestructive

@@ -1,7 +1,6 @@
 import { PICKUP_DESCRIPTION_MAX_LENGTH } from '@respruce/rules';
 import { useController } from 'react-hook-form';
-import { FormTextField, RowGroup } from '../ui';
-import SwitchRow from '../ui/SwitchRow';
+import { FormTextField, RowGroup, SwitchRow } from '../ui';
 import PhotoPicker from './PhotoPicker';
 
 export default function ItemsStep({ form: { control, photosError } }) {

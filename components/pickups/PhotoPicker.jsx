@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { usePhotoPicker } from '../../hooks/pickups/usePhotoPicker';
 import { useStyles } from '../../hooks/useAppTheme';
 import { addDraftPhotos, usePickupDraftStore } from '../../stores/pickupDraftStore';
-import { Button, ButtonRow, Card, FieldMessage, Grid, IconTile, Notice, Text } from '../ui';
+import { Button, ButtonRow, Card, FieldMessage, IconTile, Notice, Text } from '../ui';
 import { spacing } from '../../styles/theme';
-import DraftPhoto from './DraftPhoto';
+import DraftPhotoGrid from './DraftPhotoGrid';
 
 const SOURCES = [
   { source: 'camera', label: 'Camera', icon: 'camera-outline' },
@@ -38,13 +38,7 @@ export default function PhotoPicker({ error }) {
             </Text>
           </View>
         </View>
-        {!isEmpty && (
-          <Grid columnCount={3}>
-            {photos.map((photo, index) => (
-              <DraftPhoto key={photo.id} photo={photo} photoNumber={index + 1} />
-            ))}
-          </Grid>
-        )}
+        <DraftPhotoGrid />
         {remainingCount > 0 && (
           <ButtonRow>
             {SOURCES.map(({ source, ...buttonProps }) => (

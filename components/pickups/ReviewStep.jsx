@@ -1,10 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { usePickupDraftStore } from '../../stores/pickupDraftStore';
 import { spacing } from '../../styles/theme';
 import { getStepIndex } from '../../utils/pickupForm';
-import { Button, Card, Grid, Notice, SectionTitle, Text } from '../ui';
-import DraftPhoto from './DraftPhoto';
+import { Button, Card, Notice, SectionTitle, Text } from '../ui';
+import DraftPhotoGrid from './DraftPhotoGrid';
 import PickupDetailRows from './PickupDetailRows';
 
 function SectionHeader({ title, fieldName, form }) {
@@ -24,24 +23,16 @@ function SectionHeader({ title, fieldName, form }) {
 }
 
 export default function ReviewStep({ form }) {
-  const photos = usePickupDraftStore((draft) => draft.photos);
   const values = useWatch({ control: form.control });
   return (
     <>
       <SectionHeader title="Items" fieldName="photos" form={form} />
       <Card>
-        <Grid columnCount={3}>
-          {photos.map((photo, index) => (
-            <DraftPhoto
-              key={photo.id}
-              photo={photo}
-              photoNumber={index + 1}
-              upload={form.uploadsById[photo.id]}
-              isLocked={form.isBusy}
-              onRetry={form.completeStep}
-            />
-          ))}
-        </Grid>
+        <DraftPhotoGrid
+          uploadsById={form.uploadsById}
+          isLocked={form.isBusy}
+          onRetry={form.completeStep}
+        />
         <Text>{values.description.trim()}</Text>
         {values.wantsCertificate && (
           <Notice icon="shield-check-outline" message="With a data destruction certificate" />

@@ -35,11 +35,11 @@ function PickupRequestFlow() {
     <Screen
       title="Request a pickup"
       subtitle={hasDraft ? 'Draft saved on this device' : 'Free for large donations'}
-      headerAction={!isBusy && <DiscardDraftButton onDiscard={form.discardDraft} />}
       headerContent={<StepIndicator steps={PICKUP_STEPS} currentIndex={stepIndex} />}
     >
       <FormLayout key={stepIndex} footer={<StepFooter form={form} />}>
         <Step form={form} />
+        <DiscardDraftButton disabled={isBusy} onDiscard={form.discardDraft} />
       </FormLayout>
     </Screen>
   );
