@@ -37,7 +37,9 @@ function parsePostcode(text) {
 /** Capitalizes each word of a name that is all in one case, as in "MAIN ST". */
 function parseName(label, text) {
   if (text.length > MAX_NAME_LENGTH || /\p{Control}/u.test(text)) {
-    throw new RangeError(`${label} must be one line of at most ${MAX_NAME_LENGTH} characters`);
+    throw new RangeError(
+      `${label} must have no line break or control character, and at most ${MAX_NAME_LENGTH} characters`,
+    );
   }
   if (text !== text.toUpperCase() && text !== text.toLowerCase()) return text;
   return text
