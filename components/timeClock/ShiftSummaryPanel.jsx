@@ -10,7 +10,7 @@ export default function ShiftSummaryPanel({ shift, onDone }) {
       <SuccessMark />
       <View aria-live="polite">
         <Text role="heading" variant="title" align="center">
-          Clocked out. Thank you!
+          Shift complete
         </Text>
         <Text variant="caption" color="secondaryText" align="center">
           {shift.role} · {formatShiftTimes(shift)}

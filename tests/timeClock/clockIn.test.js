@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
+import OpenShiftPanel from '../../components/timeClock/OpenShiftPanel';
 import { buildPosition, WAREHOUSE_POSITION } from '../../dev/fakeGeolocation';
 import { setUpTimeClock, waitForEmptyQueue } from './setUpTimeClock';
 
@@ -23,6 +24,14 @@ describe('Clock in', () => {
     await app.clockIn();
 
     expect(app.device.haptics.playedEffects).toEqual(['success']);
+  });
+
+  it('is not undone by a double tap, because Clock out starts disabled', async () => {
+    const shift = { role: 'Sorting', clockIn: new Date().toISOString() };
+
+    await renderAsync(<OpenShiftPanel shift={shift} />);
+
+    expect(screen.getByRole('button', { name: 'Clock out' })).toBeDisabled();
   });
 
   it('remembers the chosen role after a restart', async () => {

@@ -45,7 +45,7 @@ export function setUpTimeClock() {
     async openApp(path, deviceState) {
       const app = await renderApp(server, { path, session: fixture.session, deviceState });
       const pressButton = async (name) =>
-        app.user.press(await screen.findByRole('button', { name }));
+        app.user.press(await screen.findByRole('button', { name, disabled: false }));
       return { ...app, pressButton };
     },
 
@@ -58,12 +58,12 @@ export function setUpTimeClock() {
         ...app,
         async clockIn() {
           await app.pressButton('Clock in');
-          await screen.findByText('Clock out');
+          await screen.findByRole('button', { name: 'Clock out', disabled: false });
         },
         async clockOutAt(time) {
           await fixture.setTime(time);
           await app.pressButton('Clock out');
-          await screen.findByText('Clocked out. Thank you!');
+          await screen.findByText('Shift complete');
         },
       };
     },
