@@ -3,8 +3,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import Text from '../../components/ui/Text';
 import { WAREHOUSE_POSITION } from '../../dev/fakeGeolocation';
 import { endSession } from '../../services/session';
-import { queryClient } from '../../services/queryCache';
-import { setUpTimeClock, TODAY, waitForEmptyQueue } from './setUpTimeClock';
+import { setUpTimeClock, TODAY, waitForEmptyQueue, waitForIdleQueries } from './setUpTimeClock';
 
 // Counts renders. Every component that shows anything but an icon renders a Text.
 jest.mock('../../components/ui/Text', () => ({
@@ -19,7 +18,7 @@ beforeEach(async () => {
   app = await fixture.openTimeClock({ notificationPermission: 'granted' });
   await app.clockIn();
   await waitForEmptyQueue();
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitForIdleQueries();
 });
 
 function waitForReminders(expected) {

@@ -1,5 +1,6 @@
 import { getInstant } from '@respruce/rules';
 import { screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '../../services/queryCache';
 import { useClockQueueStore } from '../../stores/clockQueueStore';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
@@ -23,6 +24,10 @@ export async function loseResponse(config, sendRequest) {
 
 export function waitForEmptyQueue() {
   return waitFor(() => expect(useClockQueueStore.getState().pendingEntries).toEqual([]));
+}
+
+export function waitForIdleQueries() {
+  return waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
 /** Starts each test at 9:00 AM on TODAY, with a warehouse and a volunteer's `session`. */
@@ -74,6 +79,9 @@ export function setUpTimeClock() {
     await server.call('completeOrganization');
     fixture.session = await server.call('createSignedInUser');
   });
+
+  // A request in flight can deadlock with the database reset of the next test.
+  afterEach(waitForIdleQueries);
 
   return fixture;
 }
