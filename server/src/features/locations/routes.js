@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { requireRecord } from '../../http/problems.js';
-import { findLocation, findPlaceRating, listActiveLocations } from './queries.js';
+import { findLocation, findPlaceRating, getActiveLocationsJson } from './queries.js';
 
 const MAX_REVIEW_COUNT = 5;
 const EMPTY_RATING = { placeId: null, rating: null, count: 0, reviews: [], fetchedAt: null };
@@ -15,7 +15,7 @@ export function createLocationRouter(context) {
   const router = Router();
 
   router.get('/locations', async (_request, response) => {
-    response.json({ items: await listActiveLocations(context) });
+    response.type('json').send(`{"items":${await getActiveLocationsJson(context)}}`);
   });
 
   router.get('/locations/:id/rating', async (request, response) => {
