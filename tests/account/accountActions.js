@@ -6,8 +6,8 @@ export async function pressButton(user, name) {
   await user.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
-// userEvent.paste ends with a blur, by which time a complete code has closed the screen.
-export async function pasteCode(text) {
+// userEvent fires more events after a change, by which time a complete code has closed the screen.
+export async function setCodeText(text) {
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), text);
 }
 

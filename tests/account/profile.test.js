@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createSession } from '../../services/api/sessions';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
-import { PASSWORD, pasteCode, pressButton, waitForSignInCode } from './accountActions';
+import { PASSWORD, setCodeText, pressButton, waitForSignInCode } from './accountActions';
 
 const EMAIL = 'robin@example.org';
 const NEW_PASSWORD = 'blueberry ferry snowshoe';
@@ -69,7 +69,7 @@ describe('the password', () => {
     await pressButton(user, /^Set a password/);
 
     await saveNewPassword(user);
-    await pasteCode(await waitForSignInCode(server));
+    await setCodeText(await waitForSignInCode(server));
 
     await expectNewPasswordToWork();
   });
@@ -90,7 +90,7 @@ describe('the password', () => {
 
     await pressButton(user, 'Forgot your current password?');
     await saveNewPassword(user);
-    await pasteCode(await waitForSignInCode(server));
+    await setCodeText(await waitForSignInCode(server));
 
     await expectNewPasswordToWork();
   });

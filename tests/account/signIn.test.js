@@ -4,7 +4,7 @@ import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 import {
   PASSWORD,
-  pasteCode,
+  setCodeText,
   pressButton,
   submitPassword,
   waitForSignInCode,
@@ -34,8 +34,9 @@ async function requestCode() {
 describe('signing in with a code', () => {
   it('signs in when the sixth digit is typed', async () => {
     const { user, codeInput, code } = await requestCode();
+    await user.type(codeInput, code.slice(0, 5));
 
-    await user.type(codeInput, code, { skipBlur: true });
+    await setCodeText(codeInput.props.value + code[5]);
 
     expect(await findIdentityCard()).toBeOnTheScreen();
   });
@@ -46,7 +47,7 @@ describe('signing in with a code', () => {
   ])('accepts a code pasted with %s', async (_description, buildText) => {
     const { code } = await requestCode();
 
-    await pasteCode(buildText(code));
+    await setCodeText(buildText(code));
 
     expect(await findIdentityCard()).toBeOnTheScreen();
   });
@@ -60,7 +61,7 @@ describe('signing in with a code', () => {
   it('empties the boxes and explains after a wrong code', async () => {
     const { codeInput, code } = await requestCode();
 
-    await pasteCode(code === '000000' ? '000001' : '000000');
+    await setCodeText(code === '000000' ? '000001' : '000000');
 
     expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
     expect(codeInput).toHaveDisplayValue('');
@@ -69,10 +70,10 @@ describe('signing in with a code', () => {
   it('keeps a complete code through a lost connection and a seventh digit', async () => {
     const { codeInput, code, setDeviceState } = await requestCode();
     await setDeviceState({ isOnline: false });
-    await pasteCode(code);
+    await setCodeText(code);
     await screen.findByText(/We can't reach Respruce/);
 
-    await pasteCode(`${code}7`);
+    await setCodeText(`${code}7`);
 
     expect(codeInput).toHaveDisplayValue(code);
   });
@@ -94,7 +95,7 @@ describe('signing in with a code', () => {
 
     await pressButton(user, 'Send a new code');
     await screen.findByText(/Resend in 0:30/);
-    await pasteCode(await waitForSignInCode(server, 2));
+    await setCodeText(await waitForSignInCode(server, 2));
 
     expect(await findIdentityCard()).toBeOnTheScreen();
   });
@@ -145,7 +146,7 @@ describe('signing in with a password', () => {
 
   it('works after a half-typed code', async () => {
     const { user } = await requestCode();
-    await pasteCode('12');
+    await setCodeText('12');
 
     await submitPassword(user, EMAIL);
 
