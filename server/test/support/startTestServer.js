@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { runOnce } from 'graphile-worker';
 import { createApp } from '../../src/app.js';
 import { loadConfig } from '../../src/config.js';
@@ -11,6 +12,20 @@ import { generateToken } from '../../src/secrets.js';
 import { createTestClock } from './testClock.js';
 import { createTestDatabase, snapshotDatabase } from './testDatabase.js';
 import { startTestMailbox } from './testMailbox.js';
+
+const DEADLOCK_CODE = '40P01';
+const DEADLOCK_RETRY_DELAY_MS = 200;
+
+/** A request that the previous test left running can deadlock with the snapshot's truncate. */
+async function retryOnDeadlock(runQuery) {
+  try {
+    await runQuery();
+  } catch (error) {
+    if (error.code !== DEADLOCK_CODE) throw error;
+    await sleep(DEADLOCK_RETRY_DELAY_MS);
+    await retryOnDeadlock(runQuery);
+  }
+}
 
 /**
  * Starts the real app on loopback with its own database, SMTP server and clock. The result is also
@@ -63,7 +78,7 @@ export async function startTestServer(environment = {}) {
       await runJobs();
     },
     async reset() {
-      await restoreSnapshot();
+      await retryOnDeadlock(restoreSnapshot);
       context.clock.reset();
       mailbox.reset();
       logLines.length = 0;
