@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 import { useAppTheme } from './useAppTheme';
 
 /** Returns a `refreshControl` that spins for a pull only, not for background refetches. */
-export function usePullToRefresh(onRefresh) {
+export function usePullToRefresh(onRefresh, { isOnHeader = false } = {}) {
   const { colors } = useAppTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -18,7 +18,7 @@ export function usePullToRefresh(onRefresh) {
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
-      tintColor={colors.primary}
+      tintColor={isOnHeader ? colors.onHeader : colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}
     />

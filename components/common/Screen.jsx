@@ -1,17 +1,26 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme, useStyles } from '../../hooks/useAppTheme';
 import { useLayout } from '../../hooks/useLayout';
-import { radii, spacing } from '../../styles/theme';
+import { radii, sizes, spacing } from '../../styles/theme';
 import HeaderBackground from './HeaderBackground';
 import ScreenStatusBar from './ScreenStatusBar';
 import ScreenTitle from './ScreenTitle';
 
 /**
  * The frame of a screen: a gradient header under a rounded sheet. `headerAction` ends the title
- * row. `headerContent` goes under that row, or replaces it when there is no `title`.
+ * row. `headerContent` goes under that row, or replaces it when there is no `title`. With
+ * `backdropHeight`, the sheet is transparent and the gradient continues that far behind it.
  */
-export default function Screen({ title, subtitle, headerAction, headerContent, onBack, children }) {
+export default function Screen({
+  title,
+  subtitle,
+  headerAction,
+  headerContent,
+  backdropHeight = 0,
+  onBack,
+  children,
+}) {
   const { isDark } = useAppTheme();
   const styles = useStyles(createStyles);
   const { top } = useSafeAreaInsets();
@@ -23,15 +32,17 @@ export default function Screen({ title, subtitle, headerAction, headerContent, o
     <View style={styles.screen}>
       <ScreenStatusBar style={isTablet && !isDark ? 'dark' : 'light'} />
       <View style={statusBarSpace}>
-        <HeaderBackground />
+        <View style={[StyleSheet.absoluteFill, { bottom: -backdropHeight }]}>
+          <HeaderBackground />
+        </View>
         <View style={[styles.header, isTablet && styles.tabletHeader]}>
           {Boolean(title) && (
             <ScreenTitle title={title} subtitle={subtitle} action={headerAction} onBack={onBack} />
           )}
-          {headerContent}
+          {headerContent && <View style={styles.headerContent}>{headerContent}</View>}
         </View>
       </View>
-      <View style={styles.sheet}>{children}</View>
+      <View style={[styles.sheet, backdropHeight === 0 && styles.opaqueSheet]}>{children}</View>
     </View>
   );
 }
@@ -45,12 +56,14 @@ const createStyles = ({ colors }) => ({
     paddingBottom: radii.sheet + spacing.lg,
   },
   tabletHeader: { paddingTop: spacing.xl, paddingHorizontal: spacing.xxl },
+  // As wide as a centered list or form, so that the two align on a tablet.
+  headerContent: { alignSelf: 'center', width: '100%', maxWidth: sizes.formWidth - 2 * spacing.lg },
   sheet: {
     flex: 1,
     overflow: 'hidden',
     marginTop: -radii.sheet,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.background,
   },
+  opaqueSheet: { backgroundColor: colors.background },
 });

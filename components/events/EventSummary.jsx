@@ -1,23 +1,20 @@
 import { formatDistance, formatEventTime, formatInstant } from '@respruce/rules';
 import { StyleSheet, View } from 'react-native';
-import { useAppTheme } from '../../hooks/useAppTheme';
-import { radii, spacing } from '../../styles/theme';
+import { spacing } from '../../styles/theme';
+import { DateTile } from '../common';
 import { Text } from '../ui';
 
 /** An event's date tile, title, time, distance and address. */
 export default function EventSummary({ event }) {
-  const tint = useAppTheme().tints[event.status === 'cancelled' ? 'neutral' : 'copper'];
   return (
     <View style={styles.summary}>
       <View style={styles.leading}>
-        <View aria-hidden style={[styles.dateTile, { backgroundColor: tint.fill }]}>
-          <Text variant="overline" color={tint.text} maxFontSizeMultiplier={1.3}>
-            {formatInstant(event.startsAt, 'MMM')}
-          </Text>
-          <Text variant="title" color={tint.text} maxFontSizeMultiplier={1.3}>
-            {formatInstant(event.startsAt, 'd')}
-          </Text>
-        </View>
+        <DateTile
+          aria-hidden
+          overline={formatInstant(event.startsAt, 'MMM')}
+          day={formatInstant(event.startsAt, 'd')}
+          tint={event.status === 'cancelled' ? 'neutral' : 'copper'}
+        />
         {event.distanceMeters !== null && (
           <Text variant="captionBold" color="primary" align="center" maxFontSizeMultiplier={1.3}>
             {formatDistance(event.distanceMeters)}
@@ -38,12 +35,5 @@ export default function EventSummary({ event }) {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   leading: { gap: spacing.xs },
-  dateTile: {
-    minWidth: 56,
-    alignItems: 'center',
-    paddingVertical: 6,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.input,
-  },
   text: { flex: 1, gap: 2 },
 });

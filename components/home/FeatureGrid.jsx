@@ -5,7 +5,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { Card, Grid, IconTile, Text } from '../ui';
 
 const TWO_COLUMN_MIN_WIDTH = 240;
-const THREE_COLUMN_MIN_WIDTH = 600;
+const THREE_COLUMN_MIN_WIDTH = 880;
 
 function buildFeatures(siteCount) {
   const siteCaption = siteCount ? formatCount(siteCount, 'free site') : 'Free at every site';

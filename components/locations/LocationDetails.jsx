@@ -7,6 +7,7 @@ import { useOpenDirections } from '../../hooks/useOpenUrl';
 import { useRequestPosition } from '../../hooks/usePosition';
 import { spacing } from '../../styles/theme';
 import { describeOpenStatus } from '../../utils/locationText';
+import { TwoColumns } from '../common';
 import SiteProximityNotice from '../receipts/SiteProximityNotice';
 import { Button, ButtonRow, ListRow, RowGroup, StatusPill } from '../ui';
 import HoursCard from './HoursCard';
@@ -39,7 +40,7 @@ export default function LocationDetails({ location }) {
     location.storeHours && getOpenStatus({ ...location, hours: location.storeHours }, now);
   const closures = describeClosures(location, now);
 
-  return (
+  const visitColumn = (
     <>
       <View style={styles.badges}>
         <StatusPill tint={donationBadge.tint} label={`Donations: ${donationBadge.label}`} />
@@ -66,6 +67,10 @@ export default function LocationDetails({ location }) {
       </ButtonRow>
       <SiteProximityNotice proximity={proximity} onRetry={requestPosition} />
       <HoursCard location={location} now={now} />
+    </>
+  );
+  const informationColumn = (
+    <>
       <RowGroup>
         <ListRow icon="map-marker-outline" title="Address" subtitle={location.address} />
         {Boolean(location.notes) && (
@@ -95,6 +100,8 @@ export default function LocationDetails({ location }) {
       {Boolean(location.rating) && <ReviewsCard location={location} />}
     </>
   );
+
+  return <TwoColumns primary={visitColumn} secondary={informationColumn} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useReceiptTotals } from '../../hooks/receipts/useReceipts';
 import { useShiftTotals } from '../../hooks/timeClock/useShiftTotals';
-import { useAppTheme, useStyles } from '../../hooks/useAppTheme';
-import { radii, spacing } from '../../styles/theme';
-import { Text } from '../ui';
+import { spacing } from '../../styles/theme';
+import { StatTile } from '../common';
 
-export default function ActivityStats({ receiptTotals }) {
-  const color = useAppTheme().tints.green.text;
-  const styles = useStyles(createStyles);
+export default function ActivityStats() {
+  const { data: receiptTotals } = useReceiptTotals();
   const { data: shiftTotals } = useShiftTotals();
   const stats = [
     { label: 'Hours', value: shiftTotals && Math.floor(shiftTotals.allTimeMinutes / 60) },
@@ -19,27 +18,13 @@ export default function ActivityStats({ receiptTotals }) {
 
   return (
     <View style={styles.row}>
-      {stats.map(({ label, value }) => (
-        <View key={label} accessible style={styles.tile}>
-          <Text variant="heading" color={color}>
-            {value?.toLocaleString('en-US') ?? '–'}
-          </Text>
-          <Text variant="caption" color={color} align="center">
-            {label}
-          </Text>
-        </View>
+      {stats.map((stat) => (
+        <StatTile key={stat.label} isCompact {...stat} />
       ))}
     </View>
   );
 }
 
-const createStyles = ({ tints }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    paddingVertical: 10,
-    borderRadius: radii.input,
-    backgroundColor: tints.green.fill,
-  },
 });

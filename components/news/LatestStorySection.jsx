@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useNewsPosts } from '../../hooks/news/useNews';
-import { useLayout } from '../../hooks/useLayout';
 import { SectionTitle } from '../ui';
 import NewsCard from './NewsCard';
 
 export default function LatestStorySection() {
   const navigation = useNavigation();
-  const { isTablet } = useLayout();
   const post = useNewsPosts().data?.[0];
 
   if (!post) return null;
@@ -15,7 +13,7 @@ export default function LatestStorySection() {
       <SectionTitle>Latest story</SectionTitle>
       <NewsCard
         post={post}
-        isFeatured={!isTablet}
+        isFeatured
         onPress={() => navigation.navigate('NewsPost', { id: post.id })}
       />
     </>

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles/theme';
 import { FormLayout, Screen, StateMessage, SuccessMark } from '../common';
 import { Button, Card } from '../ui';
 import PickupTimeline from './PickupTimeline';
@@ -13,15 +15,21 @@ export default function PickupConfirmation({ pickup }) {
       <FormLayout
         footer={<Button label="See my pickups" onPress={() => navigation.popTo('MyPickups')} />}
       >
-        <StateMessage
-          illustration={<SuccessMark />}
-          title="Thank you!"
-          message={`Your request is ${pickup.number}. ${updateText}`}
-        />
-        <Card>
-          <PickupTimeline pickup={pickup} />
-        </Card>
+        <View style={styles.content}>
+          <StateMessage
+            illustration={<SuccessMark />}
+            title="Thank you!"
+            message={`Your request is ${pickup.number}. ${updateText}`}
+          />
+          <Card>
+            <PickupTimeline pickup={pickup} />
+          </Card>
+        </View>
       </FormLayout>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { marginVertical: 'auto', gap: spacing.md },
+});

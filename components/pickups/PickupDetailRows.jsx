@@ -6,18 +6,18 @@ export default function PickupDetailRows({ pickup }) {
   const donorLines = [pickup.donorName, pickup.email].map((text) => text?.trim()).filter(Boolean);
   return (
     <RowGroup>
-      <ListRow icon="map-marker-outline" title={pickup.address} subtitle="Pickup address" />
+      <ListRow icon="map-marker-outline" title="Address" subtitle={pickup.address} />
       <ListRow
         icon="calendar-outline"
         tint="violet"
-        title={formatPickupDate(pickup.preferredDate)}
-        subtitle="Preferred date"
+        title="Preferred date"
+        subtitle={formatPickupDate(pickup.preferredDate)}
       />
       <ListRow
         icon="phone-outline"
         tint="blue"
-        title={normalizeContactPhone(pickup.contactPhone)}
-        subtitle={donorLines.join('\n') || 'Contact phone'}
+        title="Contact"
+        subtitle={[normalizeContactPhone(pickup.contactPhone), ...donorLines].join('\n')}
       />
     </RowGroup>
   );

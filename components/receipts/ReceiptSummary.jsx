@@ -4,9 +4,8 @@ import {
   formatLocalDate,
   ITEM_CONDITION_LABELS,
 } from '@respruce/rules';
-import { StyleSheet, View } from 'react-native';
 import { useAcceptedCategories } from '../../hooks/useAcceptedCategories';
-import { spacing } from '../../styles/theme';
+import { DetailRow } from '../common';
 import { Card, ListRow, RowGroup, SectionTitle, Text } from '../ui';
 
 /** Shows an issued or pending receipt; a pending one has no `issueDate`. */
@@ -34,20 +33,10 @@ export default function ReceiptSummary({ items, donorName, siteName, donationDat
         ))}
       </RowGroup>
       <Card>
-        {details.map(({ label, value }) => (
-          <View key={label} accessible style={styles.detail}>
-            <Text color="secondaryText">{label}</Text>
-            <Text variant="label" align="right" style={styles.value}>
-              {value}
-            </Text>
-          </View>
+        {details.map((detail) => (
+          <DetailRow key={detail.label} {...detail} />
         ))}
       </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  detail: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
-  value: { flex: 1 },
-});

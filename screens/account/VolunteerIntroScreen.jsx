@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import SignedOutNotice from '../../components/account/SignedOutNotice';
-import { Screen, ScreenScrollView } from '../../components/common';
+import { Screen, ScreenScrollView, TwoColumns } from '../../components/common';
 import VolunteerIllustration from '../../components/illustrations/VolunteerIllustration';
 import {
   Button,
@@ -15,14 +15,14 @@ import {
 } from '../../components/ui';
 import { useLayout } from '../../hooks/useLayout';
 import { useOrganization } from '../../hooks/useOrganization';
-import { spacing } from '../../styles/theme';
+import { sizes, spacing } from '../../styles/theme';
 
 const BENEFITS = [
   {
     icon: 'badge-account-horizontal-outline',
     tint: 'green',
     title: 'A badge on your phone',
-    subtitle: 'Show it at the warehouse door',
+    subtitle: 'Show it at the front desk',
   },
   {
     icon: 'clock-outline',
@@ -34,7 +34,7 @@ const BENEFITS = [
     icon: 'laptop',
     tint: 'violet',
     title: 'Equipment for your cause',
-    subtitle: 'Request computers for a school or nonprofit',
+    subtitle: 'Computers for a school or nonprofit',
   },
 ];
 
@@ -43,47 +43,50 @@ export default function VolunteerIntroScreen() {
   const { data: organization, refetch } = useOrganization();
   const { screenHeight } = useLayout();
 
+  const invitation = (
+    <Card>
+      <View style={styles.illustration}>
+        <VolunteerIllustration size={Math.round(screenHeight / 5.5)} />
+      </View>
+      <Text role="heading" variant="title" align="center">
+        Lend us a hand
+      </Text>
+      <Text color="secondaryText" align="center">
+        Help turn donated computers into tools for Maine students. No experience needed.
+      </Text>
+      <ButtonRow>
+        <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+        <Button variant="secondary" label="Apply" onPress={() => navigation.navigate('Apply')} />
+      </ButtonRow>
+    </Card>
+  );
+  const details = (
+    <>
+      <SectionTitle>What you get</SectionTitle>
+      <RowGroup>
+        {BENEFITS.map((benefit) => (
+          <ListRow key={benefit.title} {...benefit} />
+        ))}
+      </RowGroup>
+
+      {organization && (
+        <>
+          <SectionTitle>Ways to help</SectionTitle>
+          <Card style={styles.roles}>
+            {organization.shiftRoles.map((role) => (
+              <StatusPill key={role} label={role} hasDot={false} />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+
   return (
     <Screen title="Volunteer" subtitle="Give electronics a second life">
-      <ScreenScrollView onRefresh={refetch}>
+      <ScreenScrollView maxWidth={sizes.wideContentWidth} onRefresh={refetch}>
         <SignedOutNotice />
-        <Card>
-          <View style={styles.illustration}>
-            <VolunteerIllustration size={Math.round(screenHeight / 5.5)} />
-          </View>
-          <Text role="heading" variant="title" align="center">
-            Lend us a hand
-          </Text>
-          <Text color="secondaryText" align="center">
-            Help turn donated computers into tools for Maine students. No experience needed.
-          </Text>
-          <ButtonRow>
-            <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
-            <Button
-              variant="secondary"
-              label="Apply"
-              onPress={() => navigation.navigate('Apply')}
-            />
-          </ButtonRow>
-        </Card>
-
-        <SectionTitle>What you get</SectionTitle>
-        <RowGroup>
-          {BENEFITS.map((benefit) => (
-            <ListRow key={benefit.title} {...benefit} />
-          ))}
-        </RowGroup>
-
-        {organization && (
-          <>
-            <SectionTitle>Ways to help</SectionTitle>
-            <Card style={styles.roles}>
-              {organization.shiftRoles.map((role) => (
-                <StatusPill key={role} label={role} hasDot={false} />
-              ))}
-            </Card>
-          </>
-        )}
+        <TwoColumns primary={invitation} secondary={details} />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { canChangeEquipmentStatus } from '@respruce/rules';
 import { QueryContent, Screen, ScreenScrollView } from '../../components/common';
 import CancelEquipmentRequestButton from '../../components/equipment/CancelEquipmentRequestButton';
-import EquipmentRequestSummary from '../../components/equipment/EquipmentRequestSummary';
+import EquipmentRequestCard from '../../components/equipment/EquipmentRequestCard';
 import EquipmentTimeline from '../../components/equipment/EquipmentTimeline';
 import { Card, Notice, SectionTitle, Text } from '../../components/ui';
 import { useEquipmentRequest } from '../../hooks/equipment/useEquipmentRequests';
@@ -16,9 +16,7 @@ export default function EquipmentRequestDetailScreen({ route }) {
       <QueryContent query={query}>
         {(equipmentRequest) => (
           <ScreenScrollView onRefresh={query.refetch}>
-            <Card>
-              <EquipmentRequestSummary equipmentRequest={equipmentRequest} />
-            </Card>
+            <EquipmentRequestCard equipmentRequest={equipmentRequest} />
             {equipmentRequest.staffNote !== '' && (
               <Notice
                 icon="message-text-outline"

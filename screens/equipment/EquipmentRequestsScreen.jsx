@@ -1,6 +1,6 @@
 import { EmptyState, QueryContent, Screen, ScreenList } from '../../components/common';
-import EquipmentRequestSummary from '../../components/equipment/EquipmentRequestSummary';
-import { Button, Card, Notice } from '../../components/ui';
+import EquipmentRequestCard from '../../components/equipment/EquipmentRequestCard';
+import { IconButton, Notice } from '../../components/ui';
 import { useEquipmentRequests } from '../../hooks/equipment/useEquipmentRequests';
 import { useSessionUser } from '../../hooks/useSession';
 import { getErrorMessage } from '../../utils/errorMessages';
@@ -14,29 +14,31 @@ export default function EquipmentRequestsScreen({ navigation }) {
     onPress: () => navigation.navigate('NewEquipmentRequest'),
   };
 
-  function renderHeader(equipmentRequests) {
-    if (!isActive) {
-      return <Notice tint="warning" message={getErrorMessage({ code: 'account_closed' })} />;
-    }
-    return equipmentRequests.length > 0 ? <Button {...newRequestAction} /> : null;
-  }
+  const closedNotice = (
+    <Notice tint="warning" message={getErrorMessage({ code: 'account_closed' })} />
+  );
 
   function renderRequest({ item }) {
     return (
-      <Card onPress={() => navigation.navigate('EquipmentRequestDetail', { id: item.id })}>
-        <EquipmentRequestSummary equipmentRequest={item} />
-      </Card>
+      <EquipmentRequestCard
+        equipmentRequest={item}
+        onPress={() => navigation.navigate('EquipmentRequestDetail', { id: item.id })}
+      />
     );
   }
 
   return (
-    <Screen title="Equipment requests" subtitle="Refurbished tech for your cause">
+    <Screen
+      title="Equipment requests"
+      subtitle="For a school or nonprofit"
+      headerAction={isActive && <IconButton variant="header" {...newRequestAction} />}
+    >
       <QueryContent query={query}>
-        {(equipmentRequests) => (
+        {() => (
           <ScreenList
             query={query}
             renderItem={renderRequest}
-            ListHeaderComponent={renderHeader(equipmentRequests)}
+            ListHeaderComponent={isActive ? null : closedNotice}
             ListEmptyComponent={
               <EmptyState
                 message="Ask us for refurbished computers and more for a school or nonprofit."

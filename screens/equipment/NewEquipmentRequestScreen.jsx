@@ -43,11 +43,11 @@ export default function NewEquipmentRequestScreen({ navigation }) {
             illustration={<SuccessMark />}
             title="Request sent"
             message={`You asked for ${formatEquipmentItems(sentRequest)}. We'll check our stock and e-mail you our decision.`}
-            action={{ label: 'Done', onPress: navigation.goBack }}
-            secondaryAction={{
+            action={{
               label: 'View request',
               onPress: () => navigation.replace('EquipmentRequestDetail', { id }),
             }}
+            secondaryAction={{ label: 'Done', onPress: navigation.goBack }}
           />
         </ScreenScrollView>
       </Screen>

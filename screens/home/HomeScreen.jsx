@@ -1,36 +1,44 @@
 import { useQueryClient } from '@tanstack/react-query';
 import ImpactSection from '../../components/about/ImpactSection';
-import { OfflineBanner, Screen, ScreenScrollView } from '../../components/common';
+import { OfflineBanner, TwoColumns } from '../../components/common';
 import NextEventSection from '../../components/events/NextEventSection';
 import FeatureGrid from '../../components/home/FeatureGrid';
-import HomeHeader from '../../components/home/HomeHeader';
+import HomeLayout from '../../components/home/HomeLayout';
 import NearestSiteSection from '../../components/home/NearestSiteSection';
 import LatestStorySection from '../../components/news/LatestStorySection';
 import MyHoursCard from '../../components/timeClock/MyHoursCard';
+import { SectionTitle } from '../../components/ui';
 import { useLocations } from '../../hooks/locations/useLocations';
 import { useAcceptedCategories } from '../../hooks/useAcceptedCategories';
-import { sizes } from '../../styles/theme';
+import { useLayout } from '../../hooks/useLayout';
 
 export default function HomeScreen() {
   const queryClient = useQueryClient();
+  const { isWide } = useLayout();
   const locationsQuery = useLocations();
   // Cached now, so that the receipt form works at a site with no signal.
   useAcceptedCategories();
 
+  const actions = (
+    <>
+      {isWide && <SectionTitle>Start here</SectionTitle>}
+      <NearestSiteSection locationsQuery={locationsQuery} />
+      <MyHoursCard />
+      <FeatureGrid siteCount={locationsQuery.data?.length} />
+    </>
+  );
+  const updates = (
+    <>
+      <NextEventSection />
+      <LatestStorySection />
+    </>
+  );
+
   return (
-    <Screen headerContent={<HomeHeader />}>
-      <ScreenScrollView
-        maxWidth={sizes.wideContentWidth}
-        onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
-      >
-        {locationsQuery.isRefetchError && <OfflineBanner query={locationsQuery} />}
-        <NearestSiteSection locationsQuery={locationsQuery} />
-        <MyHoursCard />
-        <FeatureGrid siteCount={locationsQuery.data?.length} />
-        <NextEventSection />
-        <LatestStorySection />
-        <ImpactSection />
-      </ScreenScrollView>
-    </Screen>
+    <HomeLayout onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      {locationsQuery.isRefetchError && <OfflineBanner query={locationsQuery} />}
+      <TwoColumns primary={actions} secondary={updates} widthRatio={1.5} />
+      <ImpactSection />
+    </HomeLayout>
   );
 }

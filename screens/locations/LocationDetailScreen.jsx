@@ -3,6 +3,7 @@ import { EmptyState, QueryContent, Screen, ScreenScrollView } from '../../compon
 import LocationDetails from '../../components/locations/LocationDetails';
 import { useLocations } from '../../hooks/locations/useLocations';
 import { useLatestPosition } from '../../hooks/usePosition';
+import { sizes } from '../../styles/theme';
 import { getTownLine } from '../../utils/locationText';
 
 function buildSubtitle(location, position) {
@@ -20,9 +21,9 @@ export default function LocationDetailScreen({ navigation, route }) {
       title={location?.name ?? 'Drop-off site'}
       subtitle={location && buildSubtitle(location, position)}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} maxWidth={sizes.wideContentWidth}>
         {() => (
-          <ScreenScrollView onRefresh={query.refetch}>
+          <ScreenScrollView maxWidth={sizes.wideContentWidth} onRefresh={query.refetch}>
             {location ? (
               <LocationDetails location={location} />
             ) : (

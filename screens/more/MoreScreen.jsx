@@ -1,112 +1,91 @@
-import { formatCount, formatInstant } from '@respruce/rules';
-import { Fragment } from 'react';
 import IdentityCard from '../../components/account/IdentityCard';
-import { Screen, ScreenScrollView } from '../../components/common';
+import { Screen, ScreenScrollView, TwoColumns } from '../../components/common';
 import ActivityStats from '../../components/more/ActivityStats';
-import { ListRow, RowGroup, SectionTitle } from '../../components/ui';
-import { useSavedNewsletterCount } from '../../hooks/newsletters/useNewsletters';
-import { useReceiptTotals } from '../../hooks/receipts/useReceipts';
-import { useNow } from '../../hooks/useNow';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { useSessionUser } from '../../hooks/useSession';
+import MenuSection from '../../components/more/MenuSection';
+import { useMenuSummaries } from '../../hooks/more/useMenuSummaries';
+import { sizes } from '../../styles/theme';
 
-function buildSections({ user, receiptCount, savedNewsletterCount }) {
-  const receiptsSubtitle = receiptCount
-    ? `${formatCount(receiptCount, 'receipt')} this tax year`
-    : 'By tax year, with PDFs';
-  return {
-    'My activity': [
-      {
-        routeName: 'MyReceipts',
-        title: 'My receipts',
-        subtitle: receiptsSubtitle,
-        icon: 'receipt-text-outline',
-      },
-      {
-        routeName: 'MyPickups',
-        title: 'My pickups',
-        subtitle: 'Follow your requests',
-        icon: 'truck-outline',
-        tint: 'copper',
-      },
-      user && {
-        routeName: 'EquipmentRequests',
-        title: 'Equipment requests',
-        subtitle: 'For a school or nonprofit',
-        icon: 'laptop',
-        tint: 'blue',
-      },
-    ].filter(Boolean),
-    'Stay connected': [
-      {
-        routeName: 'Events',
-        title: 'Events',
-        subtitle: 'Collection days near you',
-        icon: 'calendar-heart',
-        tint: 'violet',
-      },
-      {
-        routeName: 'Newsletters',
-        title: 'Newsletters',
-        subtitle: savedNewsletterCount
-          ? `${savedNewsletterCount} saved for offline`
-          : 'Save issues to read offline',
-        icon: 'book-open-page-variant-outline',
-        tint: 'blue',
-      },
-      {
-        routeName: 'About',
-        title: 'About us',
-        subtitle: 'Our story and impact',
-        icon: 'pine-tree',
-      },
-    ],
-    'Privacy and settings': [
-      {
-        routeName: 'DataSecurity',
-        title: 'Data security',
-        subtitle: 'How we wipe your devices',
-        icon: 'shield-lock-outline',
-        tint: 'copper',
-      },
-      {
-        routeName: 'Settings',
-        title: 'Settings',
-        subtitle: 'Notifications, appearance, app icon',
-        icon: 'cog-outline',
-        tint: 'neutral',
-      },
-    ],
-  };
-}
+const ACTIVITY_ROWS = [
+  {
+    routeName: 'MyReceipts',
+    title: 'My receipts',
+    subtitle: 'By tax year, with PDFs',
+    icon: 'receipt-text-outline',
+  },
+  {
+    routeName: 'MyPickups',
+    title: 'My pickups',
+    subtitle: 'Follow your requests',
+    icon: 'truck-outline',
+    tint: 'copper',
+  },
+  {
+    routeName: 'EquipmentRequests',
+    title: 'Equipment requests',
+    subtitle: 'For a school or nonprofit',
+    icon: 'laptop',
+    tint: 'blue',
+    requiresSession: true,
+  },
+];
 
-export default function MoreScreen({ navigation }) {
-  const user = useSessionUser();
-  const totalsQuery = useReceiptTotals();
-  useRefetchOnFocus(totalsQuery);
-  const currentYear = Number(formatInstant(useNow(), 'yyyy'));
-  const receiptCount = totalsQuery.data?.find(
-    ({ taxYear }) => taxYear === currentYear,
-  )?.receiptCount;
-  const savedNewsletterCount = useSavedNewsletterCount();
-  const sections = buildSections({ user, receiptCount, savedNewsletterCount });
+const COMMUNITY_ROWS = [
+  {
+    routeName: 'Events',
+    title: 'Events',
+    subtitle: 'Collection days near you',
+    icon: 'calendar-heart',
+    tint: 'violet',
+  },
+  {
+    routeName: 'Newsletters',
+    title: 'Newsletters',
+    subtitle: 'Save issues to read offline',
+    icon: 'book-open-page-variant-outline',
+    tint: 'blue',
+  },
+  { routeName: 'About', title: 'About us', subtitle: 'Our story and impact', icon: 'pine-tree' },
+];
+
+const SETTINGS_ROWS = [
+  {
+    routeName: 'DataSecurity',
+    title: 'Data security',
+    subtitle: 'How we wipe your devices',
+    icon: 'shield-lock-outline',
+    tint: 'copper',
+  },
+  {
+    routeName: 'Settings',
+    title: 'Settings',
+    subtitle: 'Notifications, appearance',
+    icon: 'cog-outline',
+    tint: 'neutral',
+  },
+];
+
+export default function MoreScreen() {
+  const summaries = useMenuSummaries();
+
+  const personalColumn = (
+    <>
+      <IdentityCard>
+        <ActivityStats />
+      </IdentityCard>
+      <MenuSection title="My activity" rows={ACTIVITY_ROWS} summaries={summaries} />
+    </>
+  );
+  const generalColumn = (
+    <>
+      <MenuSection title="Stay connected" rows={COMMUNITY_ROWS} summaries={summaries} />
+      <MenuSection title="Privacy and settings" rows={SETTINGS_ROWS} />
+    </>
+  );
 
   return (
     <Screen title="More">
-      <ScreenScrollView>
-        <IdentityCard>
-          <ActivityStats receiptTotals={totalsQuery.data} />
-        </IdentityCard>
-        {Object.entries(sections).map(([title, rows]) => (
-          <Fragment key={title}>
-            <SectionTitle>{title}</SectionTitle>
-            <RowGroup>
-              {rows.map(({ routeName, ...row }) => (
-                <ListRow key={routeName} {...row} onPress={() => navigation.navigate(routeName)} />
-              ))}
-            </RowGroup>
-          </Fragment>
-        ))}
+      <ScreenScrollView maxWidth={sizes.wideContentWidth}>
+        <TwoColumns primary={personalColumn} secondary={generalColumn} />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,6 +1,5 @@
-import { EmptyState, QueryContent, Screen, ScreenList } from '../../components/common';
+import { EmptyState, QueryContent, Screen, ScreenList, SplitView } from '../../components/common';
 import CoverSkeleton from '../../components/content/CoverSkeleton';
-import SplitView from '../../components/content/SplitView';
 import NewsArticle from '../../components/news/NewsArticle';
 import NewsCard from '../../components/news/NewsCard';
 import { useListSelection } from '../../hooks/content/useListSelection';
@@ -32,7 +31,7 @@ export default function NewsScreen({ navigation }) {
 
   return (
     <Screen title="News" subtitle="Stories from around Maine">
-      <QueryContent query={query} skeleton={<CoverSkeleton rowCount={3} />}>
+      <QueryContent query={query} maxWidth="100%" skeleton={<CoverSkeleton rowCount={3} />}>
         {() => (
           <SplitView
             list={list}

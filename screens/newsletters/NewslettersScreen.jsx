@@ -1,5 +1,4 @@
-import { EmptyState, QueryContent, Screen, ScreenList } from '../../components/common';
-import SplitView from '../../components/content/SplitView';
+import { EmptyState, QueryContent, Screen, ScreenList, SplitView } from '../../components/common';
 import NewsletterCard from '../../components/newsletters/NewsletterCard';
 import NewsletterReader from '../../components/newsletters/NewsletterReader';
 import NewsletterTabs from '../../components/newsletters/NewsletterTabs';
@@ -38,7 +37,7 @@ export default function NewslettersScreen({ navigation }) {
 
   return (
     <Screen title="Newsletters" subtitle="Save an issue to read it offline">
-      <QueryContent query={query}>
+      <QueryContent query={query} maxWidth="100%">
         {() => (
           <SplitView
             list={list}

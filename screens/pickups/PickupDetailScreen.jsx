@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { QueryContent, Screen, ScreenScrollView } from '../../components/common';
+import { QueryContent, Screen, ScreenScrollView, TwoColumns } from '../../components/common';
 import PickupCertificate from '../../components/documents/PickupCertificate';
 import PhotoGallery from '../../components/pickups/PhotoGallery';
 import PickupDetailRows from '../../components/pickups/PickupDetailRows';
@@ -7,7 +8,7 @@ import PickupStatusPill from '../../components/pickups/PickupStatusPill';
 import PickupTimeline from '../../components/pickups/PickupTimeline';
 import { Button, Card, ListRow, RowGroup, SectionTitle, Text } from '../../components/ui';
 import { usePickup } from '../../hooks/pickups/usePickups';
-import { spacing } from '../../styles/theme';
+import { sizes, spacing } from '../../styles/theme';
 import { describePickupDate } from '../../utils/describePickupDate';
 
 // Staff can also issue a certificate that the donor asked for after sending the request.
@@ -15,50 +16,69 @@ function mayHaveCertificate({ status, wantsCertificate }) {
   return status === 'completed' || (wantsCertificate && status !== 'declined');
 }
 
-export default function PickupDetailScreen({ navigation, route }) {
+function PickupProgress({ pickup }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <Card>
+        <View style={styles.summary}>
+          <PickupStatusPill status={pickup.status} />
+          {pickup.status !== 'declined' && (
+            <Text role="heading" variant="heading">
+              {describePickupDate(pickup)}
+            </Text>
+          )}
+        </View>
+        <PickupTimeline pickup={pickup} />
+        {pickup.status === 'declined' && (
+          <Button
+            variant="secondary"
+            isCompact
+            icon="map-marker-outline"
+            label="Find a drop-off site"
+            onPress={() => navigation.navigate('Tabs', { screen: 'DropOff' }, { pop: true })}
+          />
+        )}
+      </Card>
+      {mayHaveCertificate(pickup) && <PickupCertificate pickupId={pickup.id} />}
+      <RowGroup>
+        <ListRow
+          icon="message-text-outline"
+          tint="copper"
+          title="Questions or changes?"
+          subtitle={`Contact us and mention ${pickup.number}.`}
+          onPress={() => navigation.navigate('About')}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+function PickupContents({ pickup }) {
+  return (
+    <>
+      <SectionTitle>Items</SectionTitle>
+      <Card>
+        <PhotoGallery key={pickup.id} photoIds={pickup.photos} />
+        <Text selectable>{pickup.description}</Text>
+      </Card>
+      <SectionTitle>Where and when</SectionTitle>
+      <PickupDetailRows pickup={pickup} />
+    </>
+  );
+}
+
+export default function PickupDetailScreen({ route }) {
   const query = usePickup(route.params.id);
   return (
     <Screen title="Pickup" subtitle={query.data && `Request ${query.data.number}`}>
-      <QueryContent query={query}>
+      <QueryContent query={query} maxWidth={sizes.wideContentWidth}>
         {(pickup) => (
-          <ScreenScrollView onRefresh={query.refetch}>
-            <Card>
-              <View style={styles.summary}>
-                <PickupStatusPill status={pickup.status} />
-                {pickup.status !== 'declined' && (
-                  <Text role="heading" variant="heading">
-                    {describePickupDate(pickup)}
-                  </Text>
-                )}
-              </View>
-              <PickupTimeline pickup={pickup} />
-              {pickup.status === 'declined' && (
-                <Button
-                  variant="secondary"
-                  isCompact
-                  icon="map-marker-outline"
-                  label="Find a drop-off site"
-                  onPress={() => navigation.navigate('Tabs', { screen: 'DropOff' }, { pop: true })}
-                />
-              )}
-            </Card>
-            {mayHaveCertificate(pickup) && <PickupCertificate pickupId={pickup.id} />}
-            <SectionTitle>Items</SectionTitle>
-            <Card>
-              <PhotoGallery key={pickup.id} photoIds={pickup.photos} />
-              <Text selectable>{pickup.description}</Text>
-            </Card>
-            <SectionTitle>Where and when</SectionTitle>
-            <PickupDetailRows pickup={pickup} />
-            <RowGroup>
-              <ListRow
-                icon="message-text-outline"
-                tint="copper"
-                title="Questions or changes?"
-                subtitle={`Contact us and mention ${pickup.number}.`}
-                onPress={() => navigation.navigate('About')}
-              />
-            </RowGroup>
+          <ScreenScrollView maxWidth={sizes.wideContentWidth} onRefresh={query.refetch}>
+            <TwoColumns
+              primary={<PickupProgress pickup={pickup} />}
+              secondary={<PickupContents pickup={pickup} />}
+            />
           </ScreenScrollView>
         )}
       </QueryContent>

@@ -33,7 +33,11 @@ export default function FunFindsScreen({ navigation }) {
 
   return (
     <Screen title="Fun Finds" subtitle="Treasures that reach our warehouse">
-      <QueryContent query={query} skeleton={<CoverSkeleton rowCount={2} />}>
+      <QueryContent
+        query={query}
+        maxWidth={sizes.wideContentWidth}
+        skeleton={<CoverSkeleton rowCount={2} />}
+      >
         {() => (
           <ScreenList
             // FlatList cannot change numColumns while it is mounted.

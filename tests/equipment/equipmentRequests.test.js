@@ -23,7 +23,7 @@ describe('Equipment requests', () => {
     await renderApp(server, { session, path: 'equipment-requests' });
 
     expect(await screen.findByText('Nothing yet')).toBeOnTheScreen();
-    expect(screen.queryByText('New request')).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'New request' })).not.toBeOnTheScreen();
   });
 
   it('lists a request as Cancelled after its cancellation', async () => {
