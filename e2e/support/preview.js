@@ -53,6 +53,32 @@ async function openPreview(page, path, { account, deviceState, onboardingDone = 
   await page.goto(path);
 }
 
+/** Follows a deep link without loading the page again. */
+function openPath(page, path) {
+  return page.evaluate((url) => {
+    window.history.pushState(null, '', url);
+    window.dispatchEvent(new Event('popstate'));
+  }, path);
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+/** Matches API requests for `apiPath` with any query string. */
+function matchApiPath(apiPath) {
+  return (url) => url.origin === API_URL && url.pathname === apiPath;
+}
+
+/** Merges `getChanges(body)` into each response for `apiPath`. */
+function changeResponse(page, apiPath, getChanges) {
+  return page.route(matchApiPath(apiPath), async (route) => {
+    const response = await route.fetch();
+    const body = await response.json();
+    await route.fulfill({ response, json: { ...body, ...getChanges(body) } });
+  });
+}
+
 function setDeviceState(page, changes) {
   return page.evaluate((state) => window.fakeDevice.state.setState(state), changes);
 }
@@ -68,4 +94,19 @@ async function saveScreenshot(page, name, options) {
   });
 }
 
-module.exports = { getSession, openPreview, saveScreenshot, setDeviceState };
+async function saveScreenshotWhenVisible(page, name, expectedText) {
+  await page.getByText(expectedText).filter({ visible: true }).last().waitFor();
+  await saveScreenshot(page, name);
+}
+
+module.exports = {
+  changeResponse,
+  getSession,
+  matchApiPath,
+  openPath,
+  openPreview,
+  pressButton,
+  saveScreenshot,
+  saveScreenshotWhenVisible,
+  setDeviceState,
+};
