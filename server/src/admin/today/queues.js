@@ -1,4 +1,5 @@
 import { DAY_MS, formatCount, getLocalDate } from '@respruce/rules';
+import { listPickupsAwaitingCertificate } from '../documents/queries.js';
 
 // Counting stops here, so that a long backlog does not slow every page.
 const MAX_SHOWN_COUNT = 99;
@@ -79,6 +80,16 @@ const QUEUES = [
     tone: 'green',
     action: { label: 'Read', href: '/admin/people/applications' },
     selectRecords: ({ database }) => database('applications').where({ status: 'submitted' }),
+  },
+  {
+    section: 'documents',
+    noun: 'certificate',
+    predicate: 'to issue',
+    icon: 'file-certificate-outline',
+    tone: 'blue',
+    action: { label: 'Issue', href: '/admin/documents' },
+    sinceColumn: 'completedDate',
+    selectRecords: listPickupsAwaitingCertificate,
   },
   {
     section: 'receipts',
