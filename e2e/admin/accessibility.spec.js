@@ -6,8 +6,8 @@ const { test } = require('../support/emptyServer');
 const CRAWL_TIMEOUT_MS = 540_000;
 const PORTRAIT_TABLET = { width: 768, height: 1024 };
 
-// No link leads to these pages, so each has a test of its own below.
-const UNLINKED_PATH_PATTERN = /^\/sign-in|^\/imports\/\w+\/:id$/;
+// The sample data has no link to these routes. Each page among them has a test of its own below.
+const UNLINKED_PATH_PATTERN = /^\/sign-in|\/(imports\/\w+|drives)\/:id$|^\/people\/:id\/photo$/;
 
 async function listLinkedRoutePaths(server) {
   const { listAdminRoutes } = await import('../../server/test/support/adminRoutes.js');
@@ -63,6 +63,19 @@ test('a refused form passes axe', async ({ staffPage: page }) => {
   await page.getByRole('button', { name: 'Save site' }).click();
 
   await expect(page.getByLabel('Name')).toBeFocused();
+  await checkPage(page);
+});
+
+test("a drive's page passes axe", async ({ staffPage: page, server }) => {
+  const { id: pickupId } = await server.callFactory('documents', 'createCertificatePickup');
+  const drive = { serialNumber: 'Z3T5A1', make: 'Seagate', model: 'ST500', mediaType: 'HDD' };
+  const { importDrives } = await import('../../server/src/features/documents/drives.js');
+  await importDrives(server, pickupId, [drive]);
+  await page.goto(`/admin/documents/certificates/${pickupId}`);
+
+  await page.getByRole('link', { name: drive.serialNumber }).click();
+
+  await expect(page.getByRole('heading', { name: 'Edit drive' })).toBeVisible();
   await checkPage(page);
 });
 

@@ -89,7 +89,9 @@ export function configureTemplates(app) {
   });
   for (const [name, value] of Object.entries(GLOBALS)) environment.addGlobal(name, value);
   for (const [name, format] of Object.entries(FILTERS)) {
-    environment.addFilter(name, (value, ...args) => (value == null ? '' : format(value, ...args)));
+    environment.addFilter(name, (value, ...args) =>
+      (value ?? '') === '' ? '' : format(value, ...args),
+    );
   }
   environment.express(app);
   app.set('view engine', 'njk');

@@ -90,6 +90,8 @@ describe('every staff route', () => {
     ['malformed filters', (url) => `${url}?q=a&q=b&page=-1&from=2027-02-30&status=constructor`],
     ['search text with SQL wildcards', (url) => `${url}?q=%25_'%5C&page=999999`],
     ['a search for a long number', (url) => `${url}?q=99999999999999999999`],
+    ['a first date only', (url) => `${url}?from=2027-01-01`],
+    ['a last date only', (url) => `${url}?to=2027-01-01`],
     ['a NUL character', (url) => `${url}?q=%00`],
   ])('answers %s without a server error', async (_description, changeUrl) => {
     const staff = await signInAsStaff(server);

@@ -63,6 +63,15 @@ describe('the range 1 to 31 January', () => {
   });
 });
 
+it('shows a range that has one date only', async () => {
+  await createShortShift(staff.user.id, '2020-05-01T15:00Z');
+
+  const text = await staff.getText('/admin/reports?from=&to=2027-01-31');
+
+  expect(text).toContain('The beginning to Jan 31, 2027');
+  expect(text).toContain('Net hours 20 min');
+});
+
 describe('an export', () => {
   it('starts with a byte-order mark', async () => {
     const { text } = await staff.get('/admin/reports/items.csv');
