@@ -1,29 +1,36 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../styles/theme';
+import { FadeInView } from '../ui';
 import AnswerBubble from './AnswerBubble';
 import ChatDisclaimer from './ChatDisclaimer';
 import QuestionBubble from './QuestionBubble';
 
-function renderMessage({ item: { role, text, topics, locationIds } }) {
-  if (role === 'user') return <QuestionBubble text={text} />;
-  return <AnswerBubble text={text} topics={topics} locationIds={locationIds} />;
-}
-
 /** `messages` is newest first. `status` is shown under the newest message. */
 export default function MessageList({ messages, status }) {
   const listRef = useRef(null);
-  const scrolledMessageIdRef = useRef(null);
+  const [listHeight, setListHeight] = useState(Infinity);
+  const [newestMessageHeight, setNewestMessageHeight] = useState(0);
   const newestMessageId = messages[0]?.id;
 
-  function scrollToBottom() {
-    listRef.current.scrollToOffset({ offset: 0 });
-  }
+  // Scrolls to the newest message, and to its first line if it is taller than the list.
+  useEffect(() => {
+    const offset = Math.max(0, newestMessageHeight + spacing.lg + spacing.md - listHeight);
+    listRef.current.scrollToOffset({ offset, animated: false });
+  }, [newestMessageId, newestMessageHeight, listHeight]);
 
-  // Shows the first line of an answer that is taller than the list, until the user scrolls.
-  function handleContentSizeChange() {
-    if (!newestMessageId || scrolledMessageIdRef.current === newestMessageId) return;
-    listRef.current.scrollToIndex({ index: 0, viewPosition: 1, viewOffset: -spacing.lg });
+  function renderMessage({ item: { role, text, topics, locationIds }, index }) {
+    const handleLayout = ({ nativeEvent }) =>
+      index === 0 && setNewestMessageHeight(nativeEvent.layout.height);
+    return (
+      <FadeInView onLayout={handleLayout}>
+        {role === 'user' ? (
+          <QuestionBubble text={text} />
+        ) : (
+          <AnswerBubble text={text} topics={topics} locationIds={locationIds} />
+        )}
+      </FadeInView>
+    );
   }
 
   return (
@@ -34,11 +41,7 @@ export default function MessageList({ messages, status }) {
       renderItem={renderMessage}
       ListHeaderComponent={status}
       ListFooterComponent={ChatDisclaimer}
-      onContentSizeChange={handleContentSizeChange}
-      onScrollToIndexFailed={scrollToBottom}
-      onScroll={() => {
-        scrolledMessageIdRef.current = newestMessageId;
-      }}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

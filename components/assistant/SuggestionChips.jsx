@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../styles/theme';
+import { spacing } from '../../styles/theme';
 import { Chip } from '../ui';
 import { SUGGESTED_QUESTIONS } from './suggestedQuestions';
 
@@ -24,12 +24,12 @@ export default function SuggestionChips({ messages, disabled, onAsk }) {
 }
 
 const styles = StyleSheet.create({
-  scrollView: {
-    flexGrow: 0,
-    flexShrink: 0,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.formWidth,
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  chips: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
   },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

@@ -7,7 +7,7 @@ import { Button } from '../ui';
 const MAX_LINK_COUNT = 2;
 
 const ITEMS_LINK = { label: 'Accepted items', icon: 'laptop', routeName: 'AcceptedItems' };
-const MAP_LINK = { label: 'See the map', icon: 'map-marker-outline', tabName: 'DropOff' };
+const MAP_LINK = { label: 'Map', icon: 'map-marker-outline', tabName: 'DropOff' };
 const SIGN_IN_LINK = { label: 'Sign in', icon: 'login', routeName: 'SignIn' };
 
 const LINKS_BY_TOPIC = {

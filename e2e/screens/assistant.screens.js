@@ -16,7 +16,7 @@ test('ask', async ({ page }) => {
   const route = await pausedRequest;
   await saveScreenshot(page, 'assistant/2-typing');
   await route.continue();
-  await page.getByRole('button', { name: 'See the map' }).waitFor();
+  await page.getByRole('button', { name: 'Map' }).waitFor();
   await saveScreenshot(page, 'assistant/3-answer');
 
   await sendQuestion(page, 'Do you take TVs, and is Bangor open on Sunday?');

@@ -27,7 +27,7 @@ export default function HoursLetterScreen() {
   );
 
   return (
-    <Screen title="Hours letter" subtitle="Proof for a school, court or employer">
+    <Screen title="Hours letter" subtitle="For a school, court or employer">
       <FormLayout footer={footer}>
         <ChipGroup
           label="Period"

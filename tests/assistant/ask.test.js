@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { endSession } from '../../services/session';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
@@ -156,7 +156,7 @@ describe('Ask', () => {
     await sendQuestion('Is my data wiped?');
 
     await screen.findByText('0 questions left today');
-    await waitFor(() => expect(screen.getByText('Assistant unavailable')).toBeOnTheScreen());
+    expect(await screen.findByText('Assistant unavailable')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
   });
 });

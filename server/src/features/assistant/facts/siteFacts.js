@@ -79,13 +79,17 @@ function findAvailableSite(origin, { locations, dates, now }) {
   );
 }
 
+function formatAddress({ address }) {
+  return address.replace(/,? ME \d{5}$/, '');
+}
+
 function formatSite(site, origin) {
   const distanceMeters = getDistanceMeters(origin, site);
   const distance =
     distanceMeters < MIN_STATED_DISTANCE_METERS
       ? ''
-      : `, about ${formatDistance(distanceMeters)} away`;
-  return `${site.name}, at ${site.address}${distance}`;
+      : `, about ${formatDistance(distanceMeters)} ${origin.name ? 'from there' : 'away'}`;
+  return `${site.name}, at ${formatAddress(site)}${distance}`;
 }
 
 function describeAllSites({ locations, dates, now }) {
@@ -108,7 +112,7 @@ export function describeSites(inquiry) {
 
   const site = namedSite ?? sortByDistance(locations, origin)[0];
   const introduction = namedSite
-    ? `${site.name} is at ${site.address}.`
+    ? `${site.name} is at ${formatAddress(site)}.`
     : `The closest site to ${locality?.name ?? 'you'} is ${formatSite(site, origin)}.`;
   const sentences = [introduction, `It ${describeAvailability(site, inquiry)}.`];
 
