@@ -1,3 +1,4 @@
+import { insertRowIfAbsent, updateRow } from '../../database/rows.js';
 import { fetchPage } from '../../http/pagination.js';
 
 export function findCorrection({ database }, id) {
@@ -8,14 +9,12 @@ export function listCorrections({ database }, userId, page) {
   return fetchPage(database('correctionRequests').where({ userId }), 'createdAt', page);
 }
 
-/** Does nothing if a request with this id exists. */
-export function insertCorrection({ database }, correction) {
-  return database('correctionRequests').insert(correction).onConflict('id').ignore();
+export function insertCorrection(context, correction) {
+  return insertRowIfAbsent(context, 'correctionRequests', correction);
 }
 
-export async function updateCorrection({ database }, id, changes) {
-  const [row] = await database('correctionRequests').where({ id }).update(changes).returning('*');
-  return row;
+export function updateCorrection(context, id, changes) {
+  return updateRow(context, 'correctionRequests', { id }, changes);
 }
 
 export function deleteCorrections({ database }, userId) {

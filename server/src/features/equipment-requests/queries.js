@@ -1,3 +1,4 @@
+import { insertRowIfAbsent } from '../../database/rows.js';
 import { fetchPage } from '../../http/pagination.js';
 
 export function listEquipmentRequests({ database }, userId, page) {
@@ -8,14 +9,8 @@ export function findEquipmentRequest({ database }, conditions) {
   return database('equipmentRequests').where(conditions).first();
 }
 
-/** Returns the new row, or undefined if a request with this id exists. */
-export async function insertEquipmentRequest({ database }, equipmentRequest) {
-  const [row] = await database('equipmentRequests')
-    .insert(equipmentRequest)
-    .onConflict('id')
-    .ignore()
-    .returning('*');
-  return row;
+export function insertEquipmentRequest(context, equipmentRequest) {
+  return insertRowIfAbsent(context, 'equipmentRequests', equipmentRequest);
 }
 
 /** Updates and returns the requests that match `conditions` and have one of `sourceStatuses`. */

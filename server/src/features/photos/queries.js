@@ -1,3 +1,4 @@
+import { insertRowIfAbsent } from '../../database/rows.js';
 import { getOwnerColumns, matchOwner } from '../../http/ownership.js';
 
 export function findPhoto({ database }, id) {
@@ -13,10 +14,8 @@ export function findPhotoFile({ database }, id, owner) {
     .first('contentType', 'content');
 }
 
-/** Returns the new row, or undefined if a photo with this id exists. */
-export async function insertPhoto({ database }, photo) {
-  const [row] = await database('photos').insert(photo).onConflict('id').ignore().returning('*');
-  return row;
+export function insertPhoto(context, photo) {
+  return insertRowIfAbsent(context, 'photos', photo);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { insertRowIfAbsent, updateRow } from '../../database/rows.js';
 import { matchOwner } from '../../http/ownership.js';
 import { fetchPage } from '../../http/pagination.js';
 import { requireRecord } from '../../http/problems.js';
@@ -33,14 +34,10 @@ export function listOwnedPickups(context, owner, page) {
   return fetchPage(selectPickups(context).where(matchOwner(owner)), 'createdAt', page);
 }
 
-/** Returns the new row, or undefined if a pickup with this id exists. */
-export async function insertPickup({ database }, pickup) {
-  const [row] = await database('pickups').insert(pickup).onConflict('id').ignore().returning('*');
-  return row;
+export function insertPickup(context, pickup) {
+  return insertRowIfAbsent(context, 'pickups', pickup);
 }
 
-/** Returns the updated row, or undefined if no pickup matches `conditions`. */
-export async function updatePickup({ database }, conditions, changes) {
-  const [row] = await database('pickups').where(conditions).update(changes).returning('*');
-  return row;
+export function updatePickup(context, conditions, changes) {
+  return updateRow(context, 'pickups', conditions, changes);
 }

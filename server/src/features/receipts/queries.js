@@ -1,3 +1,4 @@
+import { insertRowIfAbsent, updateRow } from '../../database/rows.js';
 import { matchOwner } from '../../http/ownership.js';
 import { fetchPage } from '../../http/pagination.js';
 
@@ -21,20 +22,15 @@ export function findReceipt({ database }, id) {
   return database('receipts').where({ id }).first();
 }
 
-/** Returns the new row, or undefined if a receipt with this id exists. */
-export async function insertReceipt({ database }, receipt) {
-  const [row] = await database('receipts')
-    .insert({ ...receipt, items: JSON.stringify(receipt.items) })
-    .onConflict('id')
-    .ignore()
-    .returning('*');
-  return row;
+export function insertReceipt(context, receipt) {
+  return insertRowIfAbsent(context, 'receipts', {
+    ...receipt,
+    items: JSON.stringify(receipt.items),
+  });
 }
 
-/** Returns the updated row, or undefined if no receipt matches `conditions`. */
-export async function updateReceipt({ database }, conditions, changes) {
-  const [row] = await database('receipts').where(conditions).update(changes).returning('*');
-  return row;
+export function updateReceipt(context, conditions, changes) {
+  return updateRow(context, 'receipts', conditions, changes);
 }
 
 /** Counts the receipts and items of each tax year, newest first. Void receipts do not count. */
