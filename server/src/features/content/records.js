@@ -1,5 +1,6 @@
 // Storage for news posts, newsletters and videos: rows that own public files.
 import { runInTransaction } from '../../context.js';
+import { acquireAdvisoryLock } from '../../database/acquireAdvisoryLock.js';
 import { requireRecord } from '../../http/problems.js';
 import { reencodeImage } from '../files/images.js';
 import { deleteFile, insertFile } from '../files/queries.js';
@@ -29,7 +30,7 @@ export function saveContentRecord(context, table, { id, cover, ...columns }, ini
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
     // A row lock cannot cover a row that a repeated submission is about to insert.
-    await database.raw('select pg_advisory_xact_lock(hashtext(?))', [id]);
+    await acquireAdvisoryLock(transaction, id);
     const previousRow = await database(table).where({ id }).first();
     const changes = { ...columns, ...(await storeCover(transaction, cover)) };
 

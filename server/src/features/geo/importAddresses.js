@@ -1,5 +1,6 @@
 import { formatCount } from '@respruce/rules';
 import { runInTransaction } from '../../context.js';
+import { acquireAdvisoryLock } from '../../database/acquireAdvisoryLock.js';
 import { parseAddressRow } from './addressRows.js';
 import {
   createStagingTable,
@@ -43,6 +44,7 @@ export function importAddresses(context, rowBatches, onProgress) {
       return [];
     }
 
+    await acquireAdvisoryLock(transaction, 'address_import');
     await createStagingTable(transaction);
     for await (const rows of rowBatches) {
       const points = rows.flatMap(collectPoint);

@@ -1,9 +1,7 @@
 const STREET_IDENTITY = 'street_key, city_key, municipality_key, postcode';
 
-/** Also makes a second import wait until this transaction ends. */
 export async function createStagingTable({ database }) {
   await database.raw(`
-    select pg_advisory_xact_lock(hashtext('address_import'));
     create temporary table staged_points (
       row_number integer,
       house_number text collate "C",
