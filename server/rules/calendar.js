@@ -44,3 +44,18 @@ export function getWeekday(localDate) {
 export function isLocalDate(text) {
   return /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && getUtcNoon(text).toJSON()?.slice(0, 10) === text;
 }
+
+/** Returns the Sunday on or before `localDate`. */
+export function getWeekStart(localDate) {
+  return addDaysToLocalDate(localDate, -getWeekday(localDate));
+}
+
+/** Returns the YYYY-MM month of a local date. */
+export function getLocalMonth(localDate) {
+  return localDate.slice(0, 7);
+}
+
+export function addMonthsToLocalMonth(month, monthCount) {
+  const [year, monthNumber] = month.split('-').map(Number);
+  return getLocalMonth(new Date(Date.UTC(year, monthNumber - 1 + monthCount)).toISOString());
+}

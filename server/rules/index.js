@@ -7,6 +7,7 @@ export * from './documents.js';
 export * from './email.js';
 export * from './equipment.js';
 export * from './hours.js';
+export * from './phone.js';
 export * from './pickups.js';
 export * from './receipts.js';
 export * from './region.js';

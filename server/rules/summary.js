@@ -1,5 +1,11 @@
-import { addDaysToLocalDate, getInstant, getLocalDate } from './calendar.js';
-import { addMonthsToLocalMonth, getLocalMonth, getWeekStart } from './timesheet.js';
+import {
+  addDaysToLocalDate,
+  addMonthsToLocalMonth,
+  getInstant,
+  getLocalDate,
+  getLocalMonth,
+  getWeekStart,
+} from './calendar.js';
 
 /** Converts the result of summarizeTimesheet at `now` to the shift fields of VolunteerSummary. */
 export function buildSummaryHours({ openShift, weekMinutes, monthMinutes, allTimeMinutes }, now) {

@@ -1,20 +1,5 @@
 // A timesheet is one user's recent shifts in full, plus totals by role for all earlier shifts.
-import { addDaysToLocalDate, getLocalDate, getWeekday } from './calendar.js';
-
-/** Returns the YYYY-MM month of a local date. */
-export function getLocalMonth(localDate) {
-  return localDate.slice(0, 7);
-}
-
-export function addMonthsToLocalMonth(month, monthCount) {
-  const [year, monthNumber] = month.split('-').map(Number);
-  return getLocalMonth(new Date(Date.UTC(year, monthNumber - 1 + monthCount)).toISOString());
-}
-
-/** Returns the Sunday on or before `localDate`. */
-export function getWeekStart(localDate) {
-  return addDaysToLocalDate(localDate, -getWeekday(localDate));
-}
+import { getLocalDate, getLocalMonth, getWeekStart } from './calendar.js';
 
 export function sumNetMinutes(entries) {
   return entries.reduce((total, entry) => total + entry.netMinutes, 0);
