@@ -1,7 +1,7 @@
 import { addDaysToLocalDate, getInstant, getLocalDate, getWeekday, MINUTE_MS } from './calendar.js';
 import { sortByDistance } from './distance.js';
 
-export const CLOSES_SOON_MINUTES = 30;
+const CLOSES_SOON_MINUTES = 30;
 
 /** Returns the intervals that start on `localDate`, as sortable "YYYY-MM-DD HH:mm" strings. */
 function getIntervalsOfDate(localDate, hours, closedDates) {

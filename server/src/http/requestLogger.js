@@ -1,7 +1,7 @@
 import { pinoHttp } from 'pino-http';
 
 // The segment after these prefixes is a secret.
-const SECRET_PATH_PATTERN = /\/(downloads|verify|badge-photos)\/.+/i;
+const SECRET_PATH_PATTERN = /\/(downloads|verify)\/.+/i;
 
 function serializeRequest({ id, method, originalUrl }) {
   const [path] = originalUrl.split('?');

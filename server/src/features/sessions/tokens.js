@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@respruce/rules';
 import { generateToken, hashToken } from '../../secrets.js';
 
-export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
 // last_used_at is written at most this often, so that most requests only read.
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
