@@ -1,11 +1,11 @@
 import { cleanEnv, makeValidator, port, str, url } from 'envalid';
 
-const secret = makeValidator((value) => {
+const requireSecret = makeValidator((value) => {
   if (value.length < 32) throw new Error('must have at least 32 characters');
   return value;
 });
 
-const count = makeValidator((value) => {
+const requireCount = makeValidator((value) => {
   if (!/^\d+$/.test(value)) throw new Error(`must be a non-negative integer; received "${value}"`);
   return Number(value);
 });
@@ -19,8 +19,8 @@ export function loadConfig(environment) {
     PUBLIC_BASE_URL: url(),
     SMTP_URL: url(),
     MAIL_FROM: str(),
-    SESSION_SECRET: secret(),
-    TRUST_PROXY: count({ default: 0 }),
+    SESSION_SECRET: requireSecret(),
+    TRUST_PROXY: requireCount({ default: 0 }),
     PORT: port({ default: 4000 }),
     LOG_LEVEL: str({ default: 'info', choices: ['debug', 'info', 'warn', 'error', 'silent'] }),
     PASS_TYPE_IDENTIFIER: str(OPTIONAL),

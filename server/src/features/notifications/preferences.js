@@ -1,3 +1,5 @@
+import { selectUsers } from '../accounts/queries.js';
+
 const DEFAULT_PREFERENCES = { events: true, news: true, shifts: true, equipment: true };
 
 export async function getPreferences({ database }, userId) {
@@ -20,10 +22,10 @@ export function deletePreferences({ database }, userId) {
 }
 
 /** Builds a query for the users who accept `kind`. A kind without a preference reaches everyone. */
-export function selectRecipients({ database }, kind) {
-  const query = database('users').whereNull('deletedAt');
+export function selectRecipients(context, kind) {
+  const query = selectUsers(context);
   if (!(kind in DEFAULT_PREFERENCES)) return query;
   return query.whereNotExists(
-    database('notificationPreferences').whereRaw('user_id = users.id').where(kind, false),
+    context.database('notificationPreferences').whereRaw('user_id = users.id').where(kind, false),
   );
 }

@@ -1,5 +1,7 @@
+import { BRAND_NAME } from '../../brand.js';
 import { runInTransaction } from '../../context.js';
 import { enqueueMessage } from '../../mail/jobs.js';
+import { findUser } from '../accounts/queries.js';
 import { deletePreferences } from './preferences.js';
 import { deleteUserNotifications, insertNotifications } from './queries.js';
 
@@ -12,13 +14,13 @@ import { deleteUserNotifications, insertNotifications } from './queries.js';
  */
 
 async function enqueueNotificationEmail(context, userId, { title, body }) {
-  const user = await context.database('users').where({ id: userId, deletedAt: null }).first();
+  const user = await findUser(context, userId);
   if (!user) return;
   await enqueueMessage(context, {
     to: user.email,
     subject: title,
     paragraphs: [body],
-    notes: ['Open the Respruce app to see the details.'],
+    notes: [`Open the ${BRAND_NAME} app to see the details.`],
   });
 }
 

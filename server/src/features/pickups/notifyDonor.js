@@ -1,3 +1,4 @@
+import { BRAND_NAME } from '../../brand.js';
 import { enqueueMessage } from '../../mail/jobs.js';
 import { notifyUser } from '../notifications/service.js';
 
@@ -24,7 +25,7 @@ export async function notifyDonor(context, pickup, { title, body, sendEmail = tr
         { label: 'Request', value: pickup.number },
         { label: 'Address', value: pickup.address },
       ],
-      notes: ['You can follow this request under My pickups in the Respruce app.'],
+      notes: [`You can follow this request under My pickups in the ${BRAND_NAME} app.`],
     });
   }
 }

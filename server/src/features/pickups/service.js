@@ -1,15 +1,14 @@
 import {
   getPickupDateRange,
-  isValidEmail,
   isValidPickupDate,
   normalizeContactPhone,
-  normalizeEmail,
   OPEN_PICKUP_STATUSES,
 } from '@respruce/rules';
 import { runInTransaction } from '../../context.js';
 import { assertSameRequest, getOwnerColumns, hashRequestBody } from '../../http/ownership.js';
-import { INVALID_EMAIL, Problem } from '../../http/problems.js';
+import { Problem } from '../../http/problems.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
+import { parseEmail } from '../accounts/parseEmail.js';
 import { checkAddress } from '../geo/service.js';
 import { attachPhotos, deletePhotos } from '../photos/queries.js';
 import { INVALID_PHONE, INVALID_PICKUP_DATE, UNKNOWN_PHOTO } from './problems.js';
@@ -39,13 +38,10 @@ function parseContactDetails({ contactPhone, donorName = '', email = '' }) {
   if (!normalizedPhone) {
     throw new Problem(INVALID_PHONE, 'contactPhone must be a 10-digit North American number');
   }
-  if (email.trim() && !isValidEmail(email)) {
-    throw new Problem(INVALID_EMAIL, 'email must be empty or one e-mail address');
-  }
   return {
     contactPhone: normalizedPhone,
     donorName: donorName.trim() || null,
-    email: normalizeEmail(email) || null,
+    email: email.trim() ? parseEmail(email) : null,
   };
 }
 

@@ -8,8 +8,8 @@ function translateConstraintViolation(error) {
   throw problemType ? new Problem(problemType, `the shift violates ${error.constraint}`) : error;
 }
 
-/** Locks the user's row until the transaction ends, and returns its current state. */
-export function lockUser({ database }, id) {
+/** Locks a user's row, even a deleted account's, until the transaction ends, and returns it. */
+export function lockShiftOwner({ database }, id) {
   return database('users').where({ id }).forNoKeyUpdate().first('id', 'accountStatus', 'deletedAt');
 }
 

@@ -18,7 +18,7 @@ import {
   findShift,
   listOpenShifts,
   listShifts,
-  lockUser,
+  lockShiftOwner,
   sumShiftsByRoleBefore,
   updateShift,
 } from './queries.js';
@@ -45,7 +45,7 @@ async function autoCloseShift(transaction, shift) {
  */
 export function runWithShiftLock(context, userId, callback) {
   return runInTransaction(context, async (transaction) => {
-    const user = requireRecord(await lockUser(transaction, userId), `user ${userId}`);
+    const user = requireRecord(await lockShiftOwner(transaction, userId), `user ${userId}`);
     let openShift = await findShift(transaction, { userId, status: 'open' });
     if (openShift && isShiftOverdue(openShift, context.clock.now())) {
       await autoCloseShift(transaction, openShift);
