@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createUser } from '../factories/users.js';
+import { repeatRequest } from '../support/repeatRequest.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
-import { repeatRequest } from '../support/signInRequests.js';
 
 const server = setUpTestServer();
 

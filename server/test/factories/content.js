@@ -2,11 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@respruce/rules';
 import { insertFile } from '../../src/features/files/queries.js';
 import { buildPdf } from '../support/buildPdf.js';
-
-async function insertRow({ database }, table, columns) {
-  const [row] = await database(table).insert(columns).returning('*');
-  return row;
-}
+import { insertRow } from '../support/insertRow.js';
 
 export function createNewsPost(context, overrides) {
   return insertRow(context, 'newsPosts', {

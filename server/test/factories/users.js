@@ -6,25 +6,24 @@ import { setBadgePhoto } from '../../src/features/badges/photos.js';
 import { hashPassword } from '../../src/features/sessions/passwords.js';
 import { createSessionToken } from '../../src/features/sessions/tokens.js';
 import { generateToken } from '../../src/secrets.js';
+import { insertRow } from '../support/insertRow.js';
 import { buildPhoto } from '../support/pickupRequests.js';
 
 export { closeAccount, replaceBadge } from '../../src/features/accounts/service.js';
+export { createSessionToken };
 
 /** `overrides` holds column values, and may hold a `password` to sign in with. */
-export async function createUser({ database, clock }, { password, ...overrides } = {}) {
-  const [user] = await database('users')
-    .insert({
-      displayName: 'Robin Pelletier',
-      email: `user-${randomUUID().slice(0, 8)}@example.org`,
-      role: 'volunteer',
-      accountStatus: 'active',
-      badgeCode: generateBadgeCode(),
-      passwordHash: password && (await hashPassword(password)),
-      createdAt: clock.now(),
-      ...overrides,
-    })
-    .returning('*');
-  return user;
+export async function createUser(context, { password, ...overrides } = {}) {
+  return insertRow(context, 'users', {
+    displayName: 'Robin Pelletier',
+    email: `user-${randomUUID().slice(0, 8)}@example.org`,
+    role: 'volunteer',
+    accountStatus: 'active',
+    badgeCode: generateBadgeCode(),
+    passwordHash: password && (await hashPassword(password)),
+    createdAt: context.clock.now(),
+    ...overrides,
+  });
 }
 
 export async function createUserWithPhoto(context, overrides) {

@@ -2,13 +2,9 @@ import { randomInt } from 'node:crypto';
 import { MINUTE_MS } from '@respruce/rules';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createUser } from '../factories/users.js';
+import { repeatRequest } from '../support/repeatRequest.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
-import {
-  getOtherCode,
-  postSession,
-  receiveSignInCode,
-  repeatRequest,
-} from '../support/signInRequests.js';
+import { getOtherCode, postSession, receiveSignInCode } from '../support/signInRequests.js';
 
 vi.mock('node:crypto', async (importOriginal) => {
   const crypto = await importOriginal();

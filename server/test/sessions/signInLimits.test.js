@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createUser } from '../factories/users.js';
+import { repeatRequest } from '../support/repeatRequest.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
-import { postSession, receiveSignInCode, repeatRequest } from '../support/signInRequests.js';
+import { postSession, receiveSignInCode } from '../support/signInRequests.js';
 
 const CREDENTIALS = { email: 'robin@example.org', password: 'granite harbor lantern' };
 const server = setUpTestServer();

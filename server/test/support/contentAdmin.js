@@ -1,8 +1,8 @@
-import sharp from 'sharp';
 import { beforeEach } from 'vitest';
 import { setNotificationPreferences } from '../factories/notifications.js';
 import { createUser } from '../factories/users.js';
 import { signInAsStaff } from './adminClient.js';
+import { buildPhoto } from './pickupRequests.js';
 import { setUpTestServer } from './setUpTestServer.js';
 
 /** Before each test, signs in `staff`, who has opted out of content, and creates `subscriber`. */
@@ -26,6 +26,5 @@ export function setUpContentAdmin() {
 }
 
 export async function buildCoverUpload(width = 64, height = 36) {
-  const image = sharp({ create: { width, height, channels: 3, background: 'green' } });
-  return { content: await image.png().toBuffer(), fileName: 'cover.png' };
+  return { content: await buildPhoto({ width, height }).png().toBuffer(), fileName: 'cover.png' };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createDownloadLink } from '../../../src/features/downloads/service.js';
 import { insertFile } from '../../../src/features/files/queries.js';
 import { createNewsPost, createVideo } from '../../factories/content.js';
-import { buildEmptyRequest, buildPageRequest, withRecordId } from './requestParts.js';
+import { buildEmptyRequest, buildPageRequest, createIdRequestBuilder } from './requestParts.js';
 
 const FILE = { contentType: 'application/pdf', content: Buffer.alloc(50_000) };
 
@@ -17,11 +17,11 @@ export const CONTENT_REQUESTS = {
     params: { id: await insertFile(context, { ...FILE, isPublic: true }) },
   }),
   listNewsPosts: buildPageRequest,
-  getNewsPost: withRecordId((context) => createNewsPost(context)),
-  getNewsPostWebPage: withRecordId((context) => createNewsPost(context)),
+  getNewsPost: createIdRequestBuilder((context) => createNewsPost(context)),
+  getNewsPostWebPage: createIdRequestBuilder((context) => createNewsPost(context)),
   listNewsletters: buildEmptyRequest,
   listVideos: buildPageRequest,
-  getVideo: withRecordId((context) => createVideo(context)),
+  getVideo: createIdRequestBuilder((context) => createVideo(context)),
   listEvents: buildEmptyRequest,
   askAssistant: () => ({
     headers: { 'X-Device-Id': randomUUID() },

@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { getLocalDate } from '@respruce/rules';
 import { issueCertificate } from '../../../src/features/documents/certificates.js';
-import { saveDrive } from '../../../src/features/documents/drives.js';
+import { importDrives } from '../../../src/features/documents/drives.js';
 import { listActiveLocations } from '../../../src/features/locations/queries.js';
 import { uploadPhoto } from '../../../src/features/photos/service.js';
 import { createLocation } from '../../factories/locations.js';
 import { createPickup } from '../../factories/pickups.js';
 import { createReceipt } from '../../factories/receipts.js';
+import { buildDrives } from '../documents.js';
 import { buildPhoto, buildPickupRequest } from '../pickupRequests.js';
 import { buildReceiptRequest } from '../receiptRequests.js';
-import { buildEmptyRequest, buildPageRequest, withRecordId } from './requestParts.js';
+import { buildEmptyRequest, buildPageRequest, createIdRequestBuilder } from './requestParts.js';
 
 async function findOrCreateLocation(context) {
   const [location] = await listActiveLocations(context);
@@ -37,24 +38,14 @@ async function createCertifiedPickup(context, user) {
     status: 'completed',
     completedDate: today,
   });
-  await saveDrive(context, pickup.id, {
-    make: 'Seagate',
-    model: 'ST500',
-    serialNumber: 'SN-1',
-    mediaType: 'HDD',
-    method: 'purge',
-    tool: 'nwipe',
-    verification: 'passed',
-    technician: 'Theo Beal',
-    sanitizedOn: today,
-  });
+  await importDrives(context, pickup.id, buildDrives(1, { sanitizedOn: today }));
   await issueCertificate(context, pickup.id, { donorName: user.displayName });
   return pickup;
 }
 
 export const DONATION_REQUESTS = {
   listLocations: buildEmptyRequest,
-  getLocationRating: withRecordId(findOrCreateLocation),
+  getLocationRating: createIdRequestBuilder(findOrCreateLocation),
   listAcceptedCategories: buildEmptyRequest,
   createReceipt: async (context, { email }) => ({
     body: buildReceiptRequest(await findOrCreateLocation(context), {
@@ -64,9 +55,9 @@ export const DONATION_REQUESTS = {
   }),
   listReceipts: buildPageRequest,
   listReceiptTotals: buildEmptyRequest,
-  getReceipt: withRecordId(createOwnReceipt),
-  retryReceiptEmail: withRecordId(createOwnReceipt),
-  createReceiptPdfLink: withRecordId(createOwnReceipt),
+  getReceipt: createIdRequestBuilder(createOwnReceipt),
+  retryReceiptEmail: createIdRequestBuilder(createOwnReceipt),
+  createReceiptPdfLink: createIdRequestBuilder(createOwnReceipt),
   async createGivingStatement(context, user) {
     const { donationDate } = await createOwnReceipt(context, user);
     return { body: { taxYear: Number(donationDate.slice(0, 4)) } };
@@ -74,7 +65,7 @@ export const DONATION_REQUESTS = {
   suggestAddresses: () => ({ query: { q: '12 Main St, Ban' } }),
   checkAddress: () => ({ body: { address: '12 Main St, Bangor, ME' } }),
   uploadPhoto: async () => ({ params: { id: randomUUID() }, body: await buildPhoto().toBuffer() }),
-  getPhoto: withRecordId(createOwnPhoto),
+  getPhoto: createIdRequestBuilder(createOwnPhoto),
   async createPickup(context, user) {
     const { id: photoId } = await createOwnPhoto(context, user);
     return {
@@ -87,7 +78,7 @@ export const DONATION_REQUESTS = {
     };
   },
   listPickups: buildPageRequest,
-  getPickup: withRecordId(createOwnPickup),
-  getPickupCertificate: withRecordId(createCertifiedPickup),
-  createCertificatePdfLink: withRecordId(createCertifiedPickup),
+  getPickup: createIdRequestBuilder(createOwnPickup),
+  getPickupCertificate: createIdRequestBuilder(createCertifiedPickup),
+  createCertificatePdfLink: createIdRequestBuilder(createCertifiedPickup),
 };

@@ -14,6 +14,6 @@ export function buildPageRequest() {
 }
 
 /** Returns a builder whose path parameter is the id of the record that `createRecord` makes. */
-export function withRecordId(createRecord) {
+export function createIdRequestBuilder(createRecord) {
   return async (context, user) => ({ params: { id: (await createRecord(context, user)).id } });
 }

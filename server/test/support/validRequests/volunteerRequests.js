@@ -3,7 +3,7 @@ import { addDaysToLocalDate, getLocalDate, HOUR_MS } from '@respruce/rules';
 import { createEquipmentRequest } from '../../factories/equipmentRequests.js';
 import { createShift } from '../../factories/shifts.js';
 import { buildClockIn } from '../clockActionRequests.js';
-import { buildEmptyRequest, buildPageRequest, withRecordId } from './requestParts.js';
+import { buildEmptyRequest, buildPageRequest, createIdRequestBuilder } from './requestParts.js';
 
 function createOwnShift(context, user) {
   const now = context.clock.now();
@@ -27,7 +27,7 @@ export const VOLUNTEER_REQUESTS = {
   getTimesheet: buildEmptyRequest,
   getVolunteerSummary: buildEmptyRequest,
   listShifts: ({ clock }) => ({ query: { month: getLocalDate(clock.now()).slice(0, 7) } }),
-  getShift: withRecordId(createOwnShift),
+  getShift: createIdRequestBuilder(createOwnShift),
   listCorrectionRequests: buildPageRequest,
   async createCorrectionRequest(context, user) {
     const { id: shiftId, role, clockIn } = await createOwnShift(context, user);
@@ -46,6 +46,6 @@ export const VOLUNTEER_REQUESTS = {
       purpose: 'A coding club.',
     },
   }),
-  getEquipmentRequest: withRecordId(createOwnEquipmentRequest),
-  cancelEquipmentRequest: withRecordId(createOwnEquipmentRequest),
+  getEquipmentRequest: createIdRequestBuilder(createOwnEquipmentRequest),
+  cancelEquipmentRequest: createIdRequestBuilder(createOwnEquipmentRequest),
 };

@@ -1,1 +1,0 @@
-export { createSessionToken } from '../../src/features/sessions/tokens.js';
