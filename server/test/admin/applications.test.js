@@ -55,25 +55,35 @@ describe('an application', () => {
     expect(await staff.getText(`${LIST_PATH}/${application.id}`)).toContain('I fix <b>PCs</b>');
   });
 
-  it('becomes an account with a welcome e-mail when approved', async () => {
+  it('becomes an account when approved', async () => {
     await postDecision('approve').expect(303);
-    await server.runJobs();
 
     expect(await findApplicant()).toMatchObject({
       displayName: 'Hannah Doucette',
       role: 'member',
       accountStatus: 'active',
     });
+  });
+
+  it('sends a welcome e-mail when approved', async () => {
+    await postDecision('approve').expect(303);
+    await server.runJobs();
+
     expect(server.mailbox.getMessages()).toMatchObject([
       { to: application.email, subject: 'Welcome to Respruce' },
     ]);
   });
 
-  it('mails the reason and creates no account when declined', async () => {
+  it('creates no account when declined', async () => {
+    await postDecision('decline', { reason: 'We are full until June.' }).expect(303);
+
+    expect(await findApplicant()).toBeUndefined();
+  });
+
+  it('mails the reason when declined', async () => {
     await postDecision('decline', { reason: 'We are full until June.' }).expect(303);
     await server.runJobs();
 
-    expect(await findApplicant()).toBeUndefined();
     expect(server.mailbox.getMessages()[0].text).toContain('We are full until June.');
   });
 

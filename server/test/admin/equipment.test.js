@@ -124,7 +124,7 @@ describe('a refused decision', () => {
     expect(response.text).toContain(`${staffNote}</textarea>`);
   });
 
-  it('explains an approval that a cancellation overtook', async () => {
+  it('explains why a cancelled request cannot be approved', async () => {
     const { id } = await createRequest({ status: 'cancelled' });
 
     const response = await staff.post(`/admin/equipment/${id}/approve`, {});

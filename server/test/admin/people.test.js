@@ -55,14 +55,19 @@ describe('the list of people', () => {
 describe('inviting someone', () => {
   const INVITATION = { displayName: 'Theo Beal', email: 'Theo@Example.org ', role: 'member' };
 
-  it('creates an active account and sends a welcome e-mail', async () => {
+  it('creates an active account', async () => {
     await staff.post('/admin/people/new', INVITATION).expect(303);
-    await server.runJobs();
 
     expect(await findUserByEmail(server, 'theo@example.org')).toMatchObject({
       role: 'member',
       accountStatus: 'active',
     });
+  });
+
+  it('sends a welcome e-mail', async () => {
+    await staff.post('/admin/people/new', INVITATION).expect(303);
+    await server.runJobs();
+
     expect(server.mailbox.getMessages()).toMatchObject([
       { to: 'theo@example.org', subject: 'Welcome to Respruce' },
     ]);

@@ -46,12 +46,19 @@ describe.each([
   ['decline', 'declined', 'We cannot take freezers.'],
   ['complete', 'completed', 'We have collected your items.'],
 ])('the %s decision', (action, expectedStatus, expectedText) => {
-  it(`makes the pickup ${expectedStatus}, with an audit entry`, async () => {
+  it(`makes the pickup ${expectedStatus}`, async () => {
     const pickup = await createPickup(server);
 
     await postDecision(action, pickup);
 
     expect(await findPickup(server, pickup.id)).toMatchObject({ status: expectedStatus });
+  });
+
+  it('adds an audit entry', async () => {
+    const pickup = await createPickup(server);
+
+    await postDecision(action, pickup);
+
     expect(await server.database('auditEntries')).toMatchObject([
       { actorId: staff.user.id, summary: expect.stringContaining(pickup.number) },
     ]);

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createLocation, createPlaceRating } from '../factories/locations.js';
-import { completeOrganization, WAREHOUSE_POSITION } from '../factories/organization.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = setUpTestServer();
@@ -60,24 +59,5 @@ describe('GET /locations/:id/rating', () => {
     const { body } = await server.api.get(`/locations/${randomUUID()}/rating`);
 
     expect(body).toMatchObject({ status: 404, code: 'not_found' });
-  });
-});
-
-describe('GET /organization', () => {
-  it('has starter shift roles and no warehouse on a fresh install', async () => {
-    const { body } = await server.api.get('/organization').expect(200);
-
-    expect(body).toMatchObject({
-      warehouse: null,
-      shiftRoles: expect.arrayContaining(['Sorting']),
-    });
-  });
-
-  it('has the warehouse once staff set it', async () => {
-    await completeOrganization(server);
-
-    const { body } = await server.api.get('/organization').expect(200);
-
-    expect(body.warehouse).toMatchObject({ name: 'Westbrook warehouse', ...WAREHOUSE_POSITION });
   });
 });

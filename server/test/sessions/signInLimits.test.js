@@ -28,12 +28,19 @@ describe('sign-in rate limits', () => {
     await requestCode(' ROBIN@example.org').expect(429);
   });
 
-  it('refuses the right password after 10 wrong ones, and says when to retry', async () => {
+  it('refuses the right password after 10 wrong ones', async () => {
     await repeatRequest(10, postWrongPassword);
 
     const response = await postSession(server, CREDENTIALS);
 
     expect(response.body.code).toBe('rate_limited');
+  });
+
+  it('sends Retry-After with a refusal', async () => {
+    await repeatRequest(10, postWrongPassword);
+
+    const response = await postSession(server, CREDENTIALS);
+
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
   });
 
@@ -44,7 +51,7 @@ describe('sign-in rate limits', () => {
     await postSession(server, { email: CREDENTIALS.email, code }).expect(201);
   });
 
-  it('forgets wrong passwords after a sign-in', async () => {
+  it('resets the count of wrong passwords after a sign-in', async () => {
     await repeatRequest(9, postWrongPassword);
 
     const statuses = await repeatRequest(2, () => postSession(server, CREDENTIALS));

@@ -25,12 +25,17 @@ function postAction(action, receivedAt) {
 }
 
 describe('clock-in', () => {
-  it('opens a shift 199 m from the warehouse and records the position', async () => {
-    const action = buildClockIn(START, { distanceMeters: 199 });
+  it('is accepted 199 m from the warehouse', async () => {
+    const response = await postAction(buildClockIn(START, { distanceMeters: 199 }));
+
+    expect(response.status).toBe(201);
+  });
+
+  it('opens a shift with its role, time and position', async () => {
+    const action = buildClockIn(START);
 
     const response = await postAction(action);
 
-    expect(response.status).toBe(201);
     expect(response.body).toMatchObject({
       id: action.shiftId,
       status: 'open',

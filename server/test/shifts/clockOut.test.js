@@ -87,7 +87,7 @@ describe('clock-out', () => {
     expect(await server.database('shifts').where({ status: 'open' })).toEqual([newerShift]);
   });
 
-  it('succeeds on a second try after it overtook its clock-in', async () => {
+  it('succeeds on a retry after it arrived before its clock-in', async () => {
     await completeOrganization(server);
     const clockIn = buildClockIn(getTestInstant('09:00'));
     const clockOut = buildClockOut(clockIn.shiftId, NOON);

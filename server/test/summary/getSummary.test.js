@@ -43,11 +43,12 @@ describe('GET /summary', () => {
     });
   });
 
-  it('ends the week and the month at midnight in Maine, on either side of a clock change', async () => {
-    const { week, month } = await getSummary();
+  it('ends the week at midnight in Maine, before a clock change', async () => {
+    expect((await getSummary()).week.endsAt).toBe('2027-03-14T05:00:00.000Z');
+  });
 
-    expect(week.endsAt).toBe('2027-03-14T05:00:00.000Z');
-    expect(month.endsAt).toBe('2027-04-01T04:00:00.000Z');
+  it('ends the month at midnight in Maine, after a clock change', async () => {
+    expect((await getSummary()).month.endsAt).toBe('2027-04-01T04:00:00.000Z');
   });
 
   it('returns the open shift with milliseconds in clockIn, which the Swift decoder requires', async () => {
