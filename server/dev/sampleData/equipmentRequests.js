@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { addDaysToLocalDate, getInstant, getLocalDate } from '@respruce/rules';
 import {
   cancelEquipmentRequest,
   decideEquipmentRequest,
   submitEquipmentRequest,
 } from '../../src/features/equipment-requests/service.js';
+import { createPastContext, getPastInstant } from './pastTime.js';
 
 const APPROVAL = {
   status: 'approved',
@@ -94,26 +94,25 @@ const REQUESTS = [
 
 const DAYS_BETWEEN_DECISIONS = 3;
 
-function createPastContext(context, ageDays, time) {
-  const localDate = addDaysToLocalDate(getLocalDate(context.clock.now()), -ageDays);
-  return { ...context, clock: { now: () => getInstant(localDate, time) } };
+function createContextDaysAgo(context, ageDays, time) {
+  return createPastContext(context, getPastInstant(context, ageDays, time));
 }
 
 export async function loadSampleEquipmentRequests(context, users) {
   for (const { requester, ageDays, decisions = [], isCancelled, ...fields } of REQUESTS) {
     const { id: userId } = users[requester] ?? users.others[requester];
     const id = randomUUID();
-    await submitEquipmentRequest(createPastContext(context, ageDays, '15:20'), userId, {
+    await submitEquipmentRequest(createContextDaysAgo(context, ageDays, '15:20'), userId, {
       id,
       ...fields,
     });
     if (isCancelled) {
-      await cancelEquipmentRequest(createPastContext(context, ageDays, '18:05'), userId, id);
+      await cancelEquipmentRequest(createContextDaysAgo(context, ageDays, '18:05'), userId, id);
     }
     for (const [index, decision] of decisions.entries()) {
       const decisionAgeDays = ageDays - DAYS_BETWEEN_DECISIONS * (index + 1);
       await decideEquipmentRequest(
-        createPastContext(context, decisionAgeDays, '10:45'),
+        createContextDaysAgo(context, decisionAgeDays, '10:45'),
         id,
         decision,
       );

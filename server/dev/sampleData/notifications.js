@@ -1,5 +1,6 @@
 import { DAY_MS, formatInstant, HOUR_MS } from '@respruce/rules';
 import { notifySubscribers } from '../../src/features/notifications/service.js';
+import { createPastContext } from './pastTime.js';
 
 const UNREAD_PERIOD_MS = 4 * DAY_MS;
 
@@ -7,7 +8,7 @@ export async function loadSampleNotifications(context) {
   const { database, clock } = context;
   const now = clock.now();
   const notifyAt = (instant, notification) =>
-    notifySubscribers({ ...context, clock: { now: () => instant } }, notification);
+    notifySubscribers(createPastContext(context, instant), notification);
 
   const posts = await database('newsPosts')
     .where({ status: 'published' })

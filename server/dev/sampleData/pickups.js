@@ -9,6 +9,7 @@ import {
 } from '../../src/features/pickups/decisions.js';
 import { requestPickup } from '../../src/features/pickups/service.js';
 import { generateToken, hashToken } from '../../src/secrets.js';
+import { createPastContext } from './pastTime.js';
 
 const PHOTOS_URL = new URL('../../../dev/samplePhotos.json', import.meta.url);
 const LEAD_DAYS = 7;
@@ -129,10 +130,8 @@ export async function loadSamplePickups(context, users) {
   for (const [index, sample] of SAMPLE_PICKUPS.entries()) {
     const { account, ageDays, scheduleNote, declineReason, items } = sample;
     const requestedAt = context.clock.now() - ageDays * DAY_MS;
-    const getContextAfter = (dayCount) => ({
-      ...context,
-      clock: { now: () => new Date(requestedAt + dayCount * DAY_MS) },
-    });
+    const getContextAfter = (dayCount) =>
+      createPastContext(context, new Date(requestedAt + dayCount * DAY_MS));
 
     const pickup = await submitSamplePickup(getContextAfter(0), sample, {
       index,

@@ -1,12 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  addDaysToLocalDate,
-  addHoursToClockIn,
-  buildShiftTimes,
-  getInstant,
-  getLocalDate,
-  MINUTE_MS,
-} from '@respruce/rules';
+import { addHoursToClockIn, buildShiftTimes, MINUTE_MS } from '@respruce/rules';
 import {
   approveCorrection,
   declineCorrection,
@@ -15,6 +8,7 @@ import {
 import { getOrganization, getWarehouse } from '../../src/features/organization/queries.js';
 import { submitClockAction } from '../../src/features/shifts/clockActions.js';
 import { autoCloseOverdueShifts } from '../../src/features/shifts/service.js';
+import { createPastContext, getPastInstant } from './pastTime.js';
 
 const HISTORY_DAY_COUNT = 365;
 // Regular shifts are an odd number of days ago, which leaves the even days for the special cases.
@@ -25,14 +19,6 @@ const GROSS_MINUTES = [370, 210, 185, 245, 405, 150, 270, 225];
 
 function pickCyclically(values, index) {
   return values[index % values.length];
-}
-
-function getPastInstant({ clock }, ageDays, time) {
-  return getInstant(addDaysToLocalDate(getLocalDate(clock.now()), -ageDays), time);
-}
-
-function createPastContext(context, instant) {
-  return { ...context, clock: { now: () => instant } };
 }
 
 function buildRegularShifts(context, organization, user, userIndex) {
