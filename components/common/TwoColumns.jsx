@@ -4,14 +4,17 @@ import { spacing } from '../../styles/theme';
 
 /**
  * Puts `secondary` beside `primary` on a wide screen, and under it otherwise. `widthRatio` is the
- * width of the primary column divided by that of the secondary one.
+ * width of the primary column divided by that of the secondary one. Without `secondary`,
+ * `primary` takes the full width.
  */
 export default function TwoColumns({ primary, secondary, widthRatio = 1 }) {
   const { isWide } = useLayout();
   return (
     <View style={[styles.stack, isWide && styles.row]}>
       <View style={[styles.stack, isWide && { flex: widthRatio }]}>{primary}</View>
-      <View style={[styles.stack, isWide && styles.secondaryColumn]}>{secondary}</View>
+      {secondary && (
+        <View style={[styles.stack, isWide && styles.secondaryColumn]}>{secondary}</View>
+      )}
     </View>
   );
 }

@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useNextEvent } from '../../hooks/events/useEvents';
 import { Card, SectionTitle } from '../ui';
 import EventSummary from './EventSummary';
 
-export default function NextEventSection() {
+export default function NextEventSection({ event }) {
   const navigation = useNavigation();
-  const event = useNextEvent();
-
-  if (!event) return null;
   return (
     <>
       <SectionTitle>Next event</SectionTitle>

@@ -70,38 +70,40 @@ export default function LocationDetails({ location }) {
     </>
   );
   const informationColumn = (
-    <>
-      <RowGroup>
-        <ListRow icon="map-marker-outline" title="Address" subtitle={location.address} />
-        {Boolean(location.notes) && (
-          <ListRow
-            icon="package-variant"
-            tint="copper"
-            title="Before you come"
-            subtitle={location.notes}
-          />
-        )}
-        {Boolean(closures) && (
-          <ListRow
-            icon="calendar-remove-outline"
-            tint="violet"
-            title="Holiday closures"
-            subtitle={closures}
-          />
-        )}
+    <RowGroup>
+      <ListRow icon="map-marker-outline" title="Address" subtitle={location.address} />
+      {Boolean(location.notes) && (
         <ListRow
-          icon="devices"
-          tint="blue"
-          title="Accepted items"
-          subtitle="Check what you can bring"
-          onPress={() => navigation.navigate('AcceptedItems')}
+          icon="package-variant"
+          tint="copper"
+          title="Before you come"
+          subtitle={location.notes}
         />
-      </RowGroup>
+      )}
+      {Boolean(closures) && (
+        <ListRow
+          icon="calendar-remove-outline"
+          tint="violet"
+          title="Holiday closures"
+          subtitle={closures}
+        />
+      )}
+      <ListRow
+        icon="devices"
+        tint="blue"
+        title="Accepted items"
+        subtitle="Check what you can bring"
+        onPress={() => navigation.navigate('AcceptedItems')}
+      />
+    </RowGroup>
+  );
+
+  return (
+    <>
+      <TwoColumns primary={visitColumn} secondary={informationColumn} />
       {Boolean(location.rating) && <ReviewsCard location={location} />}
     </>
   );
-
-  return <TwoColumns primary={visitColumn} secondary={informationColumn} />;
 }
 
 const styles = StyleSheet.create({

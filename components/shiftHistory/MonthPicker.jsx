@@ -54,6 +54,8 @@ export default function MonthPicker({ month, firstMonth, lastMonth, onChange }) 
 
 const createStyles = ({ colors }) => ({
   picker: {
+    alignSelf: 'center',
+    width: '100%',
     maxWidth: 420,
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useShiftIdsInCorrection } from '../../hooks/timeClock/useCorrections';
 import { useSessionUser } from '../../hooks/useSession';
 import { EmptyState } from '../common';
+import VolunteerIllustration from '../illustrations/VolunteerIllustration';
 import { RowGroup, Text } from '../ui';
 import ShiftRow from './ShiftRow';
 
@@ -13,6 +14,7 @@ export default function ShiftList({ shifts }) {
   if (shifts.length === 0) {
     return (
       <EmptyState
+        illustration={<VolunteerIllustration size={180} />}
         message="You have no shifts in this month."
         action={{
           label: 'Open the time clock',

@@ -1,7 +1,7 @@
 import { formatLocalDate, formatMinutes, formatShiftTimes } from '@respruce/rules';
 import { StyleSheet, View } from 'react-native';
-import { useAppTheme } from '../../hooks/useAppTheme';
-import { radii, spacing } from '../../styles/theme';
+import { spacing } from '../../styles/theme';
+import { DateTile } from '../common';
 import { SpringPressable, StatusPill, Text } from '../ui';
 
 function formatDeduction({ grossMinutes, lunchMinutes }) {
@@ -19,7 +19,6 @@ function listStatuses(shift, hasPendingCorrection) {
 }
 
 export default function ShiftRow({ shift, hasPendingCorrection, onRequestCorrection }) {
-  const { fill, text } = useAppTheme().tints[shift.needsReview ? 'warning' : 'green'];
   const hasEnded = shift.status !== 'open';
   const Container = onRequestCorrection ? SpringPressable : View;
   const containerProps = onRequestCorrection
@@ -28,14 +27,11 @@ export default function ShiftRow({ shift, hasPendingCorrection, onRequestCorrect
 
   return (
     <Container style={styles.row} {...containerProps}>
-      <View style={[styles.dateTile, { backgroundColor: fill }]}>
-        <Text variant="overline" color={text}>
-          {formatLocalDate(shift.localDate, 'EEE')}
-        </Text>
-        <Text variant="heading" color={text}>
-          {formatLocalDate(shift.localDate, 'd')}
-        </Text>
-      </View>
+      <DateTile
+        overline={formatLocalDate(shift.localDate, 'EEE')}
+        day={formatLocalDate(shift.localDate, 'd')}
+        tint={shift.needsReview ? 'warning' : 'green'}
+      />
       <View style={styles.details}>
         <View style={styles.titleRow}>
           <Text variant="label">{shift.role}</Text>
@@ -63,13 +59,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: spacing.md,
     paddingVertical: spacing.md,
-  },
-  dateTile: {
-    minWidth: 48,
-    alignItems: 'center',
-    marginTop: 2,
-    padding: 6,
-    borderRadius: radii.input,
   },
   details: { flex: 1 },
   titleRow: {

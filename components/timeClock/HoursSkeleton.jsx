@@ -1,7 +1,6 @@
 import { radii } from '../../styles/theme';
-import { ListSkeleton } from '../common';
+import { ListSkeleton, TwoColumns } from '../common';
 import { Card, Skeleton } from '../ui';
-import TwoColumns from './TwoColumns';
 
 /** The shape that the time clock and the shift history share: one large card, then rows. */
 export default function HoursSkeleton() {

@@ -5,7 +5,5 @@ test('crash screen', async ({ page }) => {
   // A null event throws while Home renders.
   await changeResponse(page, '/events', () => ({ items: [null] }));
   await openPreview(page, '/');
-  // Expo's development overlay covers the page after an error.
-  await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none !important }' });
   await saveScreenshotWhenVisible(page, 'errors/crash', 'Start again');
 });

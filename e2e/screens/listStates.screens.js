@@ -47,6 +47,7 @@ test.describe.configure({ timeout: 300_000 });
 test('lists that fail, load and are empty', async ({ page }) => {
   for (const { apiPath } of LISTS)
     await page.route(matchApiPath(apiPath), (route) => route.abort());
+  await changeResponse(page, '/notifications/unread-count', () => ({ unreadCount: 0 }));
   await openPreview(page, '/', { account: 'volunteer' });
   await saveScreenshotWhenVisible(page, 'lists/home-error', "We couldn't load the sites");
 
@@ -60,7 +61,7 @@ test('lists that fail, load and are empty', async ({ page }) => {
     await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
     await saveScreenshot(page, `lists${path}-loading`);
 
-    const json = { items: [], unreadCount: 0 };
+    const json = { items: [] };
     await Promise.all(pendingRoutes.map((route) => route.fulfill({ json })));
     await saveScreenshotWhenVisible(page, `lists${path}-empty`, 'Nothing yet');
     await closeList(page, path);

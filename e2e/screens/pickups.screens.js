@@ -76,6 +76,6 @@ test('my pickups', async ({ page }) => {
     await saveScreenshot(page, `pickups/detail-${status.toLowerCase()}`);
     if (status !== 'Completed') await pressButton(page, 'Back');
   }
-  await page.getByText('Questions or changes?').scrollIntoViewIfNeeded();
+  await page.getByText('volunteer@example.org').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'pickups/detail-end');
 });

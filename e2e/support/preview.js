@@ -3,6 +3,8 @@ const accounts = require('../../dev/accounts.json');
 const { API_URL, PORTS } = require('./environment');
 
 const RENDER_DELAY_MS = 500;
+const DEVELOPMENT_OVERLAY_SELECTOR =
+  '[data-testid="control-panel"], #error-overlay, #error-toast, .__expo_fast_refresh';
 
 const sessionsByAccount = new Map();
 
@@ -89,7 +91,7 @@ async function saveScreenshot(page, name, options) {
   await page.waitForTimeout(RENDER_DELAY_MS);
   await page.screenshot({
     path: `screenshots/${name}.${variant}.png`,
-    style: '[data-testid="control-panel"] { display: none !important }',
+    style: `${DEVELOPMENT_OVERLAY_SELECTOR} { display: none !important }`,
     ...options,
   });
 }

@@ -1,6 +1,7 @@
-import { Screen, ScreenScrollView, StateMessage } from '../../components/common';
+import { Screen, ScreenScrollView, StateMessage, TwoColumns } from '../../components/common';
 import ShieldIllustration from '../../components/illustrations/ShieldIllustration';
 import { ListRow, Notice, RowGroup, SectionTitle } from '../../components/ui';
+import { sizes } from '../../styles/theme';
 
 const PROCESS_STEPS = [
   {
@@ -48,36 +49,46 @@ const DONOR_TIPS = [
 ];
 
 export default function DataSecurityScreen({ navigation }) {
+  const processSection = (
+    <>
+      <SectionTitle>What we do</SectionTitle>
+      <RowGroup>
+        {PROCESS_STEPS.map((step) => (
+          <ListRow key={step.title} {...step} />
+        ))}
+      </RowGroup>
+    </>
+  );
+  const tipsSection = (
+    <>
+      <SectionTitle>Before you donate</SectionTitle>
+      <RowGroup>
+        {DONOR_TIPS.map((tip) => (
+          <ListRow key={tip.title} tint="blue" {...tip} />
+        ))}
+      </RowGroup>
+      <Notice
+        tint="copper"
+        icon="certificate-outline"
+        title="Need proof for an auditor?"
+        message="Ask for a data destruction certificate with your pickup. It lists each drive by serial number."
+        action={{
+          label: 'Request a pickup',
+          onPress: () => navigation.navigate('PickupRequest'),
+        }}
+      />
+    </>
+  );
+
   return (
     <Screen title="Data security" subtitle="Every drive is wiped or destroyed">
-      <ScreenScrollView>
+      <ScreenScrollView maxWidth={sizes.wideContentWidth}>
         <StateMessage
           illustration={<ShieldIllustration size={160} />}
           title="Your data stops with us"
           message="You don't have to erase anything first, even if the device won't turn on."
         />
-        <SectionTitle>What we do</SectionTitle>
-        <RowGroup>
-          {PROCESS_STEPS.map((step) => (
-            <ListRow key={step.title} {...step} />
-          ))}
-        </RowGroup>
-        <SectionTitle>Before you donate</SectionTitle>
-        <RowGroup>
-          {DONOR_TIPS.map((tip) => (
-            <ListRow key={tip.title} tint="blue" {...tip} />
-          ))}
-        </RowGroup>
-        <Notice
-          tint="copper"
-          icon="certificate-outline"
-          title="Need proof for an auditor?"
-          message="Ask for a data destruction certificate with your pickup. It lists each drive by serial number."
-          action={{
-            label: 'Request a pickup',
-            onPress: () => navigation.navigate('PickupRequest'),
-          }}
-        />
+        <TwoColumns primary={processSection} secondary={tipsSection} />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import ImpactSection from '../../components/about/ImpactSection';
 import { OfflineBanner, TwoColumns } from '../../components/common';
+import DataSecurityLink from '../../components/donate/DataSecurityLink';
 import NextEventSection from '../../components/events/NextEventSection';
 import FeatureGrid from '../../components/home/FeatureGrid';
 import HomeLayout from '../../components/home/HomeLayout';
@@ -8,7 +9,9 @@ import NearestSiteSection from '../../components/home/NearestSiteSection';
 import LatestStorySection from '../../components/news/LatestStorySection';
 import MyHoursCard from '../../components/timeClock/MyHoursCard';
 import { SectionTitle } from '../../components/ui';
+import { useNextEvent } from '../../hooks/events/useEvents';
 import { useLocations } from '../../hooks/locations/useLocations';
+import { useNewsPosts } from '../../hooks/news/useNews';
 import { useAcceptedCategories } from '../../hooks/useAcceptedCategories';
 import { useLayout } from '../../hooks/useLayout';
 
@@ -16,6 +19,8 @@ export default function HomeScreen() {
   const queryClient = useQueryClient();
   const { isWide } = useLayout();
   const locationsQuery = useLocations();
+  const nextEvent = useNextEvent();
+  const latestPost = useNewsPosts().data?.[0];
   // Cached now, so that the receipt form works at a site with no signal.
   useAcceptedCategories();
 
@@ -25,12 +30,13 @@ export default function HomeScreen() {
       <NearestSiteSection locationsQuery={locationsQuery} />
       <MyHoursCard />
       <FeatureGrid siteCount={locationsQuery.data?.length} />
+      {isWide && <DataSecurityLink />}
     </>
   );
-  const updates = (
+  const updates = (nextEvent || latestPost) && (
     <>
-      <NextEventSection />
-      <LatestStorySection />
+      {nextEvent && <NextEventSection event={nextEvent} />}
+      {latestPost && <LatestStorySection post={latestPost} />}
     </>
   );
 

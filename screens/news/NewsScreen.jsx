@@ -1,5 +1,6 @@
 import { EmptyState, QueryContent, Screen, ScreenList, SplitView } from '../../components/common';
 import CoverSkeleton from '../../components/content/CoverSkeleton';
+import NewsIllustration from '../../components/illustrations/NewsIllustration';
 import NewsArticle from '../../components/news/NewsArticle';
 import NewsCard from '../../components/news/NewsCard';
 import { useListSelection } from '../../hooks/content/useListSelection';
@@ -22,6 +23,7 @@ export default function NewsScreen({ navigation }) {
       )}
       ListEmptyComponent={
         <EmptyState
+          illustration={<NewsIllustration size={180} />}
           message="Stories from the warehouse and from Maine classrooms will appear here."
           action={{ label: 'Read about us', onPress: () => navigation.navigate('About') }}
         />

@@ -1,4 +1,5 @@
 import { EmptyState, QueryContent, Screen, ScreenList, SplitView } from '../../components/common';
+import NewsIllustration from '../../components/illustrations/NewsIllustration';
 import NewsletterCard from '../../components/newsletters/NewsletterCard';
 import NewsletterReader from '../../components/newsletters/NewsletterReader';
 import NewsletterTabs from '../../components/newsletters/NewsletterTabs';
@@ -28,6 +29,7 @@ export default function NewslettersScreen({ navigation }) {
       }
       ListEmptyComponent={
         <EmptyState
+          illustration={<NewsIllustration size={180} />}
           message="Our first issue will appear here, ready to save and read anywhere."
           action={{ label: 'Read the news', onPress: () => navigation.navigate('News') }}
         />

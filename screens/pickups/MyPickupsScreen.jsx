@@ -26,6 +26,7 @@ export default function MyPickupsScreen({ navigation }) {
   return (
     <Screen
       title="My pickups"
+      subtitle="Follow your requests"
       headerAction={
         <IconButton
           variant="header"

@@ -1,5 +1,6 @@
 import { EmptyState, QueryContent, Screen, ScreenList } from '../../components/common';
 import CorrectionCard from '../../components/corrections/CorrectionCard';
+import VolunteerIllustration from '../../components/illustrations/VolunteerIllustration';
 import { IconButton } from '../../components/ui';
 import { useCorrections } from '../../hooks/timeClock/useCorrections';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -28,6 +29,7 @@ export default function CorrectionsScreen({ navigation }) {
             renderItem={({ item }) => <CorrectionCard correction={item} />}
             ListEmptyComponent={
               <EmptyState
+                illustration={<VolunteerIllustration size={180} />}
                 message="If a shift is wrong or missing, our staff can fix it."
                 action={isAccountActive && addAction}
               />

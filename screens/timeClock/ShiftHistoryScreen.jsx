@@ -1,12 +1,11 @@
 import { formatMinutes, sumNetMinutesByRole } from '@respruce/rules';
-import { QueryContent, Screen, ScreenScrollView } from '../../components/common';
+import { QueryContent, Screen, ScreenScrollView, TwoColumns } from '../../components/common';
 import HistoryLinks from '../../components/shiftHistory/HistoryLinks';
 import MonthPicker from '../../components/shiftHistory/MonthPicker';
 import MonthSummaryCard from '../../components/shiftHistory/MonthSummaryCard';
 import RoleTotalsCard from '../../components/shiftHistory/RoleTotalsCard';
 import ShiftList from '../../components/shiftHistory/ShiftList';
 import HoursSkeleton from '../../components/timeClock/HoursSkeleton';
-import TwoColumns from '../../components/timeClock/TwoColumns';
 import { useShiftHistory } from '../../hooks/timeClock/useShiftHistory';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { sizes } from '../../styles/theme';

@@ -1,13 +1,14 @@
-import { QueryContent, Screen, ScreenScrollView } from '../../components/common';
+import { QueryContent, Screen, ScreenScrollView, TwoColumns } from '../../components/common';
 import AutoCloseNotice from '../../components/timeClock/AutoCloseNotice';
 import ClockCard from '../../components/timeClock/ClockCard';
 import HoursSkeleton from '../../components/timeClock/HoursSkeleton';
 import PeriodTotals from '../../components/timeClock/PeriodTotals';
+import RecentShifts from '../../components/timeClock/RecentShifts';
 import RefusedShiftCard from '../../components/timeClock/RefusedShiftCard';
-import TwoColumns from '../../components/timeClock/TwoColumns';
 import VolunteerLinks from '../../components/timeClock/VolunteerLinks';
 import { useClockState } from '../../hooks/timeClock/useClockState';
 import { useRefusedShifts } from '../../hooks/timeClock/useRefusedShifts';
+import { useLayout } from '../../hooks/useLayout';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { sizes } from '../../styles/theme';
@@ -15,6 +16,7 @@ import { sizes } from '../../styles/theme';
 export default function TimeClockScreen() {
   const query = useClockState();
   const organizationQuery = useOrganization();
+  const { isWide } = useLayout();
   const refusals = useRefusedShifts();
   const latestShift = query.data?.recentShifts[0];
   useRefetchOnFocus(query);
@@ -43,6 +45,7 @@ export default function TimeClockScreen() {
                 <>
                   <PeriodTotals clockState={clockState} />
                   <VolunteerLinks allTimeMinutes={clockState.allTimeMinutes} />
+                  {isWide && <RecentShifts shifts={clockState.recentShifts} />}
                 </>
               }
             />
