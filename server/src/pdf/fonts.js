@@ -3,11 +3,13 @@ import { openSync } from 'fontkit';
 
 const { resolve } = createRequire(import.meta.url);
 
-// pdfkit's built-in fonts drop letters outside Windows-1252.
-export const REGULAR_FONT = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
-export const BOLD_FONT = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf');
+// pdfkit's built-in fonts drop letters outside Windows-1252. Every document shares these two,
+// because parsing them takes as long as the rest of a receipt.
+export const REGULAR_FONT = openSync(resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf'));
+export const BOLD_FONT = openSync(resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'));
 
-// The first has Chinese characters and Japanese kana; the second has Korean Hangul.
+// The first has Chinese characters and Japanese kana; the second has Korean Hangul. They are large
+// and rarely needed, so they stay paths, which pdfkit opens for one document.
 const FALLBACK_FONTS = [
   resolve('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf'),
   resolve('@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf'),
@@ -16,7 +18,10 @@ const FALLBACK_FONTS = [
 const codePointsByFont = new Map();
 
 function hasGlyph(font, character) {
-  if (!codePointsByFont.has(font)) codePointsByFont.set(font, new Set(openSync(font).characterSet));
+  if (!codePointsByFont.has(font)) {
+    const { characterSet } = typeof font === 'string' ? openSync(font) : font;
+    codePointsByFont.set(font, new Set(characterSet));
+  }
   return codePointsByFont.get(font).has(character.codePointAt(0));
 }
 

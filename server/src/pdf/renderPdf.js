@@ -3,7 +3,7 @@ import PdfDocument from 'pdfkit';
 import { BRAND_COLORS, BRAND_NAME, LOGO_PNG } from '../brand.js';
 import { drawQrCode } from './drawQrCode.js';
 import { drawTable } from './drawTable.js';
-import { BOLD_FONT } from './fonts.js';
+import { BOLD_FONT, REGULAR_FONT } from './fonts.js';
 import { drawRule, ensureSpace, PAGE, VOID_COLOR } from './styles.js';
 import { layOutText } from './text.js';
 
@@ -105,6 +105,7 @@ export function renderPdf(
   const pdf = new PdfDocument({
     size: 'LETTER',
     margins: { top: PAGE.top, left: PAGE.left, right: PAGE.left, bottom: PAGE.bottomMargin },
+    font: REGULAR_FONT,
     bufferPages: true,
     lang: 'en-US',
     info: { Title: `${fullTitle} ${reference}`, Author: issuer.legalName },
