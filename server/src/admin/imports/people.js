@@ -1,7 +1,8 @@
 import { DISPLAY_NAME_MAX_LENGTH, normalizeEmail, USER_ROLE_LABELS } from '@respruce/rules';
 import { z } from 'zod';
+import { splitIntoBatches } from '../../database/splitIntoBatches.js';
 import { selectUsers } from '../../features/accounts/queries.js';
-import { inviteUser } from '../../features/accounts/service.js';
+import { inviteUsers } from '../../features/accounts/service.js';
 import { fields } from '../forms/fields.js';
 import { parseFields } from '../forms/submitForm.js';
 import { createDuplicateDetector } from './planImport.js';
@@ -91,6 +92,8 @@ export const peopleImporter = {
   canSendEmail: true,
   createRowPlanner,
   async saveRecords(transaction, people, { sendEmail }) {
-    for (const person of people) await inviteUser(transaction, person, { sendEmail });
+    for (const batch of splitIntoBatches(people)) {
+      await inviteUsers(transaction, batch, { sendEmail });
+    }
   },
 };

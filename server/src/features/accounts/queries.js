@@ -17,10 +17,9 @@ export function findUserByEmail(context, email) {
   return selectUsers(context).where({ email }).first();
 }
 
-/** Returns the new row, or undefined if an account has this e-mail address. */
-export async function insertUser({ database }, user) {
-  const [row] = await database('users').insert(user).onConflict('email').ignore().returning('*');
-  return row;
+/** Returns the new rows, leaving out each user whose e-mail address has an account. */
+export function insertUsers({ database }, users) {
+  return database('users').insert(users).onConflict('email').ignore().returning('*');
 }
 
 /** Returns the updated row, or undefined if no account matches `conditions`. */

@@ -17,32 +17,51 @@ import { parseEmail } from './parseEmail.js';
 import { EMAIL_TAKEN, LAST_STAFF_ACCOUNT } from './problems.js';
 import {
   findUserByEmail,
-  insertUser,
+  insertUsers,
   listActiveStaffIds,
   lockUser,
   updateUser,
 } from './queries.js';
 
+function buildUser({ clock }, { displayName, email, role }) {
+  return {
+    displayName: normalizeDisplayName(displayName),
+    email: parseEmail(email),
+    role,
+    accountStatus: 'active',
+    badgeCode: generateBadgeCode(),
+    createdAt: clock.now(),
+  };
+}
+
 /**
- * Creates an active account, queues its welcome message unless `sendEmail` is false, and returns
- * the user row. A waiting application from the address counts as approved.
+ * Creates active accounts in one statement, queues their welcome messages unless `sendEmail` is
+ * false, and returns the user rows. A waiting application from an address counts as approved.
  * Throws invalid_email or email_taken.
  */
-export function inviteUser(context, { displayName, email, role }, { sendEmail = true } = {}) {
+export function inviteUsers(context, people, { sendEmail = true } = {}) {
   return runInTransaction(context, async (transaction) => {
-    const user = await insertUser(transaction, {
-      displayName: normalizeDisplayName(displayName),
-      email: parseEmail(email),
-      role,
-      accountStatus: 'active',
-      badgeCode: generateBadgeCode(),
-      createdAt: context.clock.now(),
-    });
-    if (!user) throw new Problem(EMAIL_TAKEN, 'email belongs to an existing account');
-    await decideApplications(transaction, { email: user.email }, { status: 'approved' });
-    if (sendEmail) await enqueueMessage(transaction, buildWelcomeMessage(context, user));
-    return user;
+    const users = await insertUsers(
+      transaction,
+      people.map((person) => buildUser(context, person)),
+    );
+    if (users.length < people.length)
+      throw new Problem(EMAIL_TAKEN, 'email belongs to an existing account');
+
+    const emails = users.map(({ email }) => email);
+    const matchEmails = (builder) => builder.whereIn('email', emails);
+    await decideApplications(transaction, matchEmails, { status: 'approved' });
+    if (sendEmail) {
+      for (const user of users)
+        await enqueueMessage(transaction, buildWelcomeMessage(context, user));
+    }
+    return users;
   });
+}
+
+export async function inviteUser(context, person, options) {
+  const [user] = await inviteUsers(context, [person], options);
+  return user;
 }
 
 /** Throws last_staff_account if removing the staff rights of `userId` would leave no staff. */

@@ -15,7 +15,8 @@ export async function insertApplication({ database }, application) {
 /** Decides the submitted applications that match `conditions`, and returns them. */
 export function decideApplications({ database, clock }, conditions, decision) {
   return database('applications')
-    .where({ ...conditions, status: 'submitted' })
+    .where(conditions)
+    .where({ status: 'submitted' })
     .update({ ...decision, decidedAt: clock.now() })
     .returning('*');
 }

@@ -1,14 +1,12 @@
 // Each function records who changed a shift, when and why. `author` is `{ staffId, reason }`.
 import { buildShiftTimes } from '@respruce/rules';
 import { runInTransaction } from '../../context.js';
+import { splitIntoBatches } from '../../database/splitIntoBatches.js';
 import { Problem, requireRecord, STATUS_CONFLICT } from '../../http/problems.js';
 import { SHIFT_CHANGED } from './problems.js';
 import { findShift, insertShiftChanges, insertShifts, updateShift } from './queries.js';
 import { autoCloseOverdueShift, runWithShiftLock } from './service.js';
 import { assertValidShiftEntry } from './validation.js';
-
-// PostgreSQL accepts at most 65,535 parameters in one statement.
-const INSERT_BATCH_SIZE = 1000;
 
 function pickTrackedValues({ role, clockIn, clockOut, netMinutes, status }) {
   return { role, clockIn, clockOut, netMinutes, status };
@@ -41,8 +39,8 @@ export function addShifts(context, entries, { source = 'staff', ...author }) {
     for (const userId of userIds) await autoCloseOverdueShift(transaction, userId);
 
     const addedShifts = [];
-    for (let offset = 0; offset < entries.length; offset += INSERT_BATCH_SIZE) {
-      const rows = entries.slice(offset, offset + INSERT_BATCH_SIZE).map((entry) => ({
+    for (const batch of splitIntoBatches(entries)) {
+      const rows = batch.map((entry) => ({
         userId: entry.userId,
         role: entry.role,
         status: 'closed',
