@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
-import materialIcons from '@mdi/js';
 import {
   formatCount,
   formatInstant,
@@ -10,6 +9,7 @@ import {
 } from '@respruce/rules';
 import nunjucks from 'nunjucks';
 import { BRAND_COLORS, BRAND_NAME, LOGO_SVG } from '../brand.js';
+import { getIconPath } from '../icons.js';
 
 const { SafeString } = nunjucks.runtime;
 
@@ -17,11 +17,8 @@ const COMPACT_NUMBER_FORMAT = new Intl.NumberFormat('en-US', { notation: 'compac
 
 /** Renders a decorative Material Design icon from its kebab-case name. */
 function renderIcon(name) {
-  const exportName = `mdi-${name}`.replace(/-(.)/g, (_, letter) => letter.toUpperCase());
-  const path = materialIcons[exportName];
-  if (!path) throw new Error(`name must be a Material Design icon; received "${name}"`);
   return new SafeString(
-    `<svg class="mdi" viewBox="0 0 24 24" aria-hidden="true"><path d="${path}"/></svg>`,
+    `<svg class="mdi" viewBox="0 0 24 24" aria-hidden="true"><path d="${getIconPath(name)}"/></svg>`,
   );
 }
 

@@ -7,6 +7,9 @@ export const IMAGE_MAX_BYTES = 8 * 1024 * 1024;
 const IMAGE_MAX_PIXELS = 40_000_000;
 const IMAGE_FORMATS = ['jpeg', 'png', 'webp'];
 
+// Each image is decoded once, so libvips's operation cache would only hold memory.
+sharp.cache(false);
+
 /** Route middleware that reads an image request body into `request.body` as a Buffer. */
 export const parseImageBody = express.raw({ type: 'image/*', limit: IMAGE_MAX_BYTES });
 
