@@ -35,12 +35,17 @@ function convertResult(result) {
   return convertRow(result);
 }
 
+// The default of 4 models a spinning disk, and makes name searches skip their trigram indexes.
+function configureConnection(connection, done) {
+  connection.query('set random_page_cost = 1.1', (error) => done(error, connection));
+}
+
 /** Identifiers are camelCase in JavaScript and snake_case in SQL, including raw SQL. */
 export function buildKnexConfig(databaseUrl) {
   return {
     client: 'pg',
     connection: { connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS },
-    pool: { min: 0, max: 10 },
+    pool: { min: 0, max: 10, afterCreate: configureConnection },
     acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
     // Keeps bound values out of error messages, and therefore out of the logs.
     compileSqlOnError: false,
