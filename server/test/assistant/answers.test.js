@@ -20,6 +20,9 @@ describe('an answer about an item', () => {
     ['do u take labtops', 'We take laptops,'],
     ['Can I donate a laptop charger?', 'We take cables and chargers,'],
     ['Can I donate a laptop without its charger?', 'We take laptops, working'],
+    ['Do you take a Nintendo 64?', 'We take game consoles,'],
+    ['Do you take a Sony 55 inch TV?', 'We take TVs, working'],
+    ['Do you take a Kindle and a laptop?', 'We take tablets, e-readers, and laptops,'],
     ['Do you take computers?', 'We take laptops and desktops,'],
     ["Can I donate my brother's Xbox?", 'We take game consoles,'],
   ])('names the category of "%s"', async (question, expectedText) => {
@@ -43,6 +46,10 @@ describe('an answer about an item', () => {
 
     expect(answer).toMatch(/not on our list.*\(207\) 555-0100 or hello@example.org/);
     expect(answer).not.toContain('free');
+  });
+
+  it('is not given for a drive that is a journey', async () => {
+    expect(await getAnswer('Which site is the shortest drive for me?')).not.toContain('We take');
   });
 
   it('stops accepting a category that staff deleted', async () => {

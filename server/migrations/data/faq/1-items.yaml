@@ -6,14 +6,13 @@
     give, ok to bring, okay to bring, ok to donate, you want, do you collect, any use for, {item}
     ok, {item} okay, {item} allowed, interested in {item}, can I leave, can I include, can I hand
     in, can I turn in, count as ewaste, count as electronics, allowed, recyclable, you handle, you
-    deal with, you interested, can you use, worth donating, worth bringing, christmas lights, can we
-    bring, can we donate, can we drop off, {item} qualify, {item} eligible, you need {item}, what
-    about {item}, how about {item}, {item} count, interest in {item}, {item} fine, {item} alright, I
-    can drop off, I can bring, I can donate, you do {item}, take {item}, to donate {item}, to
-    recycle {item}, {item} to donate, {item} be donated, {item} be dropped off, {item} any good,
-    drop off {item}, acceptable, what do I do with {item}, what to do with {item}, get rid of
-    {item}, dispose of {item}, go to you, go in bin, considered electronics, point bringing, you
-    reject
+    deal with, you interested, can you use, worth donating, worth bringing, can we bring, can we
+    donate, can we drop off, {item} qualify, {item} eligible, you need {item}, what about {item},
+    how about {item}, {item} count, interest in {item}, {item} fine, {item} alright, I can drop off,
+    I can bring, I can donate, you do {item}, take {item}, to donate {item}, to recycle {item},
+    {item} to donate, {item} be donated, {item} be dropped off, {item} any good, drop off {item},
+    acceptable, what do I do with {item}, what to do with {item}, get rid of {item}, dispose of
+    {item}, go to you, go in bin, considered electronics, point bringing, you reject, in storage
   phrasings: |
     {item}
     What about {item}?

@@ -12,7 +12,9 @@
     center, donation center, place I can, local drop off, collection point, collection site, drop
     off place, drop off bin, spots, branch, facility, facilities, your sites, in area, neighborhood,
     county, where in, where does one, where would I, where could I, where are you, where is {place},
-    is close, walking distance, how many miles, within miles, zip code
+    is close, walking distance, how many miles, within miles, zip code, shortest drive, short drive,
+    long drive, quick drive, minute drive, hour drive, have to drive, want to drive, drive from
+    {place}, drive to {place}, far of drive
   phrasings: |
     {place}
     I live in {place}.

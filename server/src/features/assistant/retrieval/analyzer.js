@@ -1,27 +1,36 @@
 import { stemmer } from 'stemmer';
 import { createPhraseMatcher, isInsideLongerMatch } from './phrases.js';
-import { createSpellingCorrector, isCommonWord, isEnglishWord } from './spelling.js';
-import { ITEM_SLOT, SEPARATOR, splitWords, toSingular } from './words.js';
+import { createSpellingCorrector, isCommonWord } from './spelling.js';
+import { isModifier, ITEM_SLOT, SEPARATOR, splitWords, toSingular } from './words.js';
 
 // Lets "need twenty working laptops" match the keyword "need {item}".
 const MAX_KEYWORD_GAP_COUNT = 2;
 const ABSENCE_WORDS = ['no', 'without', 'missing'];
 
-function isEnglishBrand(text) {
-  return /^[A-Z][a-z]+$/.test(text) && isEnglishWord(text.toLowerCase());
+/** Returns whether a brand is used as an everyday word, as in "my brother". */
+function isEverydayWord({ text }, question) {
+  return isCommonWord(text.toLowerCase()) && !question.includes(text);
 }
 
-/** Drops a brand that is an everyday word ("my brother") or describes another item ("Dell 24-inch monitor"). */
-function dropIncidentalBrands(matches, question) {
-  const otherMatches = matches.filter(({ isBrand }) => !isBrand);
-  if (otherMatches.length > 0) return otherMatches;
-  return matches.filter(({ text }) => !isCommonWord(text.toLowerCase()) || question.includes(text));
+/** Returns whether a brand describes a later item, as in "Dell 24-inch monitor". */
+function describesLaterItem({ indexes }, matches, words) {
+  const end = indexes.at(-1) + 1;
+  return matches.some(
+    ({ indexes: [start] }) =>
+      start >= end && words.slice(end, start).map(stemmer).every(isModifier),
+  );
+}
+
+function dropIncidentalBrands(matches, words, question) {
+  const isIncidental = (match) =>
+    isEverydayWord(match, question) || describesLaterItem(match, matches, words);
+  return matches.filter((match) => !(match.isBrand && isIncidental(match)));
 }
 
 function listItemPhrases(entries, categories) {
   const categoryPhrases = categories.flatMap((category) => [
     ...category.name.split(' and ').map((text) => ({ text, category })),
-    ...category.keywords.map((text) => ({ text, category, isBrand: isEnglishBrand(text) })),
+    ...category.keywords.map((text) => ({ text, category, isBrand: /^[A-Z][a-z]+$/.test(text) })),
   ]);
   const unlistedPhrases = entries
     .filter(({ kind }) => kind === 'unlisted_item')
@@ -81,7 +90,7 @@ export function createAnalyzer(entries, categories) {
     const matches = findItems(words).filter(
       (match) => !isInsideLongerMatch(match, literalKeywords),
     );
-    const items = dropAbsentItems(listHeadItems(dropIncidentalBrands(matches, text)), words);
+    const items = dropAbsentItems(listHeadItems(dropIncidentalBrands(matches, words, text)), words);
 
     const generalizedWords = replaceItems(words, matches);
     const stems = generalizedWords.map(stemmer);

@@ -34,7 +34,6 @@ const EXPANSIONS = new Map(
     whos: 'who is',
     theres: 'there is',
     thats: 'that is',
-    its: 'it is',
     u: 'you',
     ya: 'you',
     yall: 'you',
@@ -55,7 +54,7 @@ const EXPANSIONS = new Map(
 
 // Dropped everywhere, so that "pick it all up" matches the keyword "pick up".
 const FILLER_WORDS = new Set(
-  'a an the my our his her their it them this that these those some all me us please guys folks actually also'.split(
+  'a an the my our his her their it its them this that these those some all me us please guys folks actually also'.split(
     ' ',
   ),
 );
