@@ -11,7 +11,8 @@ import { mailJobs } from '../mail/jobs.js';
 import { recoveryJobs } from './recoveryJobs.js';
 
 /**
- * A job that throws is retried with exponential backoff. `schedule` is a cron expression in UTC.
+ * A job that throws is retried with exponential backoff, unless the error has `isPermanent`.
+ * `schedule` is a cron expression in UTC.
  *
  * @type {{ name: string, run: (context: object, payload: object) => Promise<unknown>, schedule?: string }[]}
  */

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import nodemailer from 'nodemailer';
 import nunjucks from 'nunjucks';
 import { BRAND_COLORS, BRAND_NAME, LOGO_PNG } from '../brand.js';
+import { MailError } from './MailError.js';
 
 const SMTP_CONNECTION_TIMEOUT_MS = 8000;
 const SMTP_SOCKET_TIMEOUT_MS = 30_000;
@@ -16,6 +17,7 @@ const templates = new nunjucks.Environment(
  *
  * @typedef {object} Message
  * @property {string} to
+ * @property {string} [replyTo]
  * @property {string} subject
  * @property {string} [heading] Defaults to the subject.
  * @property {string[]} [paragraphs]
@@ -24,10 +26,20 @@ const templates = new nunjucks.Environment(
  * @property {{ columns: { label: string }[], rows: string[][] }} [table]
  * @property {{ label: string, url: string }} [action]
  * @property {string[]} [notes] Small print.
+ * @property {string} [footer]
  * @property {{ fileName: string, contentType: string, content: Buffer }[]} [attachments]
  */
 
-function renderText({ heading, paragraphs = [], code, details = [], table, action, notes = [] }) {
+function renderText({
+  heading,
+  paragraphs = [],
+  code,
+  details = [],
+  table,
+  action,
+  notes = [],
+  footer,
+}) {
   const renderRow = (cells) =>
     cells
       .flatMap((cell, index) => (cell ? `${table.columns[index].label}: ${cell}` : []))
@@ -40,6 +52,7 @@ function renderText({ heading, paragraphs = [], code, details = [], table, actio
     table?.rows.map((cells) => `- ${renderRow(cells)}`).join('\n'),
     action && `${action.label}: ${action.url}`,
     ...notes,
+    footer,
   ];
   return blocks.filter(Boolean).join('\n\n');
 }
@@ -54,15 +67,17 @@ export function createMailer({ smtpUrl, mailFrom }) {
 
   return {
     /**
-     * Resolves once the SMTP server has accepted the message. Call it from a job.
+     * Resolves once the SMTP server has accepted the message, or throws MailError. Call it from a
+     * job.
      *
      * @param {Message} message
      */
-    async sendMessage({ to, subject, attachments = [], ...parts }) {
+    async sendMessage({ to, replyTo, subject, attachments = [], ...parts }) {
       const body = { heading: subject, ...parts };
-      await transport.sendMail({
+      const mail = {
         from: mailFrom,
         to: { address: to },
+        replyTo,
         subject,
         text: renderText(body),
         html: templates.render('message.njk', {
@@ -74,7 +89,12 @@ export function createMailer({ smtpUrl, mailFrom }) {
           ...attachments.map(({ fileName, ...file }) => ({ ...file, filename: fileName })),
           { cid: 'logo', filename: 'logo.png', content: LOGO_PNG },
         ],
-      });
+      };
+      try {
+        await transport.sendMail(mail);
+      } catch (error) {
+        throw new MailError(error);
+      }
     },
   };
 }

@@ -1,21 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { hashToken } from '../secrets.js';
+import { deliverMessage } from './deliverMessage.js';
+
+const JOB_KEY_NAMESPACE = 'message:';
 
 // graphile_worker.jobs does not expose payloads, so the job key identifies the recipient.
 function getJobKeyPrefix(email) {
-  return `message:${hashToken(email)}:`;
+  return `${JOB_KEY_NAMESPACE}${hashToken(email)}:`;
+}
+
+/** Queues a job whose payload holds the address `to`, so that this module can later delete it. */
+export function enqueueAddressedJob(context, name, payload) {
+  const jobKey = getJobKeyPrefix(payload.to) + randomUUID();
+  return enqueueJob(context, name, payload, { jobKey });
 }
 
 /**
- * Queues a message, which is retried until the SMTP server accepts it. The message is stored in
- * the job's payload, so one that holds a secret or an attachment needs a job of its own.
+ * Queues a message, which is retried until the SMTP server accepts it or refuses its recipient. It
+ * is stored in the job's payload, so one that holds a secret or an attachment needs its own job.
  *
  * @param {import('./createMailer.js').Message} message
  */
 export function enqueueMessage(context, message) {
-  const jobKey = getJobKeyPrefix(message.to) + randomUUID();
-  return enqueueJob(context, 'send_message', message, { jobKey });
+  return enqueueAddressedJob(context, 'send_message', message);
 }
 
 /** Deletes the waiting and the failed messages to `email`. */
@@ -30,12 +38,12 @@ export async function cancelQueuedMessages({ database }, email) {
 
 // graphile-worker keeps a job after its last attempt, and with it the recipient and the text.
 function deleteUndeliverableMessages({ database }) {
-  return database.raw(`
-    select graphile_worker.complete_jobs(array(
-      select id from graphile_worker.jobs
-      where task_identifier = 'send_message' and attempts >= max_attempts
-    ))
-  `);
+  return database.raw(
+    `select graphile_worker.complete_jobs(array(
+       select id from graphile_worker.jobs where starts_with(key, ?) and attempts >= max_attempts
+     ))`,
+    [JOB_KEY_NAMESPACE],
+  );
 }
 
 export const mailJobs = [
@@ -44,5 +52,5 @@ export const mailJobs = [
     schedule: '50 8 * * *',
     run: deleteUndeliverableMessages,
   },
-  { name: 'send_message', run: ({ mailer }, message) => mailer.sendMessage(message) },
+  { name: 'send_message', run: deliverMessage },
 ];

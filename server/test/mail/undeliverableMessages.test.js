@@ -1,10 +1,17 @@
 import { describe, expect, it } from 'vitest';
-import { enqueueJob } from '../../src/jobs/enqueueJob.js';
+import { enqueueMessage } from '../../src/mail/jobs.js';
 import { findTablesContaining } from '../support/searchDatabase.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const MESSAGE = { to: 'robin@example.org', subject: 'Welcome' };
 const server = setUpTestServer();
+
+function setMaxAttempts(maxAttempts) {
+  return server.database.raw(
+    'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), max_attempts => ?)',
+    [maxAttempts],
+  );
+}
 
 describe('delete_undeliverable_messages', () => {
   it.each([
@@ -12,7 +19,8 @@ describe('delete_undeliverable_messages', () => {
     ['keeps a message that has attempts left', 25, 1],
   ])('%s', async (_description, maxAttempts, expectedTableCount) => {
     server.mailbox.setAvailable(false);
-    await enqueueJob(server, 'send_message', MESSAGE, { maxAttempts });
+    await enqueueMessage(server, MESSAGE);
+    await setMaxAttempts(maxAttempts);
     await server.runJobs();
 
     await server.runScheduledJob('delete_undeliverable_messages');

@@ -85,6 +85,12 @@ describe('receipt content', () => {
     expect(content).toContain(expectedDescription);
   });
 
+  it('links to its verification page', async () => {
+    const { verificationCode } = await submitReceipt();
+
+    expect((await deliverMessage()).text).toContain(`${server.url}/verify/${verificationCode}`);
+  });
+
   it('keeps the legal name that the organization had when the receipt was issued', async () => {
     await submitReceipt();
     await completeOrganization(server, { legalName: 'Renamed, Inc.' });

@@ -6,6 +6,7 @@ import { SMTPServer } from 'smtp-server';
 export async function startTestMailbox() {
   let messages = [];
   let isAvailable = true;
+  let recipientRefusal = null;
 
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -14,10 +15,16 @@ export async function startTestMailbox() {
     onConnect(_session, callback) {
       callback(isAvailable ? null : Object.assign(new Error('Try later'), { responseCode: 421 }));
     },
+    onRcptTo({ address }, _session, callback) {
+      if (!recipientRefusal) return callback();
+      const { responseCode, text } = recipientRefusal;
+      return callback(Object.assign(new Error(`${text}: <${address}>`), { responseCode }));
+    },
     async onData(stream, session, callback) {
-      const { subject, text, html, attachments } = await simpleParser(stream);
+      const { replyTo, subject, text, html, attachments } = await simpleParser(stream);
       messages.push({
         to: session.envelope.rcptTo.map(({ address }) => address).join(', '),
+        replyTo: replyTo?.text,
         subject,
         text,
         html,
@@ -45,7 +52,11 @@ export async function startTestMailbox() {
     setAvailable(value) {
       isAvailable = value;
     },
+    refuseRecipients(responseCode, text) {
+      recipientRefusal = { responseCode, text };
+    },
     reset() {
+      recipientRefusal = null;
       messages = [];
       isAvailable = true;
     },

@@ -1,16 +1,18 @@
-import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { deliverMessage } from '../../mail/deliverMessage.js';
+import { enqueueAddressedJob } from '../../mail/jobs.js';
+import { getVerificationUrl } from '../verification/url.js';
 import { buildDocumentContent, renderDocumentFile } from './content/index.js';
 import { findDocument } from './queries.js';
 
 export function enqueueCertificateEmail(context, documentId, to) {
-  return enqueueJob(context, 'send_certificate', { documentId, to });
+  return enqueueAddressedJob(context, 'send_certificate', { documentId, to });
 }
 
 async function sendCertificate(context, { documentId, to }) {
   const certificate = await findDocument(context, { id: documentId, voidedAt: null });
   if (!certificate) return;
   const { paragraphs, details } = buildDocumentContent(certificate);
-  await context.mailer.sendMessage({
+  await deliverMessage(context, {
     to,
     subject: `Your data destruction certificate ${certificate.number}`,
     heading: 'Your data destruction certificate',
@@ -18,7 +20,7 @@ async function sendCertificate(context, { documentId, to }) {
     details,
     action: {
       label: 'Verify this certificate',
-      url: `${context.config.publicBaseUrl}/verify/${certificate.verificationCode}`,
+      url: getVerificationUrl(context, certificate),
     },
     attachments: [await renderDocumentFile(context, certificate)],
   });

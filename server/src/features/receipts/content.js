@@ -5,6 +5,7 @@ import {
   TAX_STATEMENTS,
 } from '@respruce/rules';
 import { renderPdf } from '../../pdf/renderPdf.js';
+import { getVerificationUrl } from '../verification/url.js';
 
 /** Builds the wording that the e-mail and the PDF share. */
 function buildReceiptContent(receipt) {
@@ -66,6 +67,7 @@ export async function buildReceiptMessage(context, receipt) {
     to: receipt.email,
     subject: `Your donation receipt ${receipt.number}`,
     heading: 'Your donation receipt',
+    action: { label: 'Verify this receipt', url: getVerificationUrl(context, receipt) },
     notes: [...TAX_STATEMENTS, `${legalName} · ${address} · EIN ${ein}`],
     attachments: [await renderReceiptFile(context, receipt)],
   };

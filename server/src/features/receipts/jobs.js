@@ -1,5 +1,6 @@
 import { runInTransaction } from '../../context.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { deliverMessage } from '../../mail/deliverMessage.js';
 import { buildReceiptMessage } from './content.js';
 import { findReceipt, updateReceipt } from './queries.js';
 
@@ -17,11 +18,11 @@ async function attemptDelivery(transaction, id) {
   // If staff correct the address meanwhile, this attempt's outcome no longer applies.
   const conditions = { id, email: receipt.email };
   try {
-    await transaction.mailer.sendMessage(await buildReceiptMessage(transaction, receipt));
+    await deliverMessage(transaction, await buildReceiptMessage(transaction, receipt));
   } catch (error) {
     await updateReceipt(transaction, conditions, {
       emailStatus: 'failed',
-      emailError: error.message,
+      emailError: error.reason ?? error.message,
     });
     return error;
   }

@@ -1,6 +1,7 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@respruce/rules';
 import { BRAND_NAME } from '../../brand.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { deliverMessage } from '../../mail/deliverMessage.js';
 import { hashToken } from '../../secrets.js';
 import { findUser, findUserByEmail } from '../accounts/queries.js';
 import { deleteExpiredSignInCodes, issueSignInCode } from './codes.js';
@@ -23,7 +24,7 @@ export async function enqueueSignInCode(context, email) {
 async function sendSignInCode(context, { userId }) {
   const user = userId && (await findUser(context, userId));
   if (!user) return;
-  await context.mailer.sendMessage({
+  await deliverMessage(context, {
     to: user.email,
     subject: `Your ${BRAND_NAME} sign-in code`,
     paragraphs: [`This code works once, for the next ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`],
