@@ -20,7 +20,7 @@ export default function DeleteAccountDialog({ onClose }) {
       isVisible
       isDestructive
       title="Delete your account?"
-      message="This removes your profile, photo, badge, notifications, preferences and requests, and clocks you out if you're on a shift. Your letters, statements and certificates can no longer be verified. It can't be undone."
+      message="This removes your profile, photo, badge, notifications, preferences and requests, and clocks you out if you're on a shift. It can't be undone."
       cancelLabel="Keep account"
       confirmLabel="Delete"
       isBusy={mutation.isPending}
@@ -29,7 +29,7 @@ export default function DeleteAccountDialog({ onClose }) {
     >
       <Notice
         title="What we keep"
-        message="The organization keeps your shift history under your name, without locations, and its log of staff decisions. Receipts already issued stay as tax records."
+        message="The organization keeps your shift history under your name, without locations, and its log of staff decisions. Receipts already issued stay as tax records, and your letters, statements and certificates can still be verified."
       />
       {mutation.isError && (
         <Notice tint="error" message={getErrorMessage(mutation.error, ERROR_MESSAGES)} />

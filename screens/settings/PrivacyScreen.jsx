@@ -34,7 +34,7 @@ const SECTIONS = [
         icon: 'account-outline',
         title: 'Your account',
         subtitle:
-          'Your name, e-mail address, photo, application, hours and requests. Deleting it removes your profile and preferences; we keep your shift history and receipts.',
+          'Your name, e-mail address, photo, application, hours and requests. Deleting it removes your profile and preferences; we keep your shift history, and the receipts, letters, statements and certificates we issued.',
       },
     ],
   },

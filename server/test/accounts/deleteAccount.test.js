@@ -3,9 +3,9 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { insertAuditEntry } from '../../src/admin/audit/queries.js';
 import { changeEmail, inviteUser, replaceBadge } from '../../src/features/accounts/service.js';
 import { setBadgePhoto } from '../../src/features/badges/photos.js';
-import { issueDocument } from '../../src/features/documents/service.js';
 import { createDownloadLink } from '../../src/features/downloads/service.js';
 import { createApplication } from '../factories/applications.js';
+import { createCertificate, createCertificatePickup } from '../factories/documents.js';
 import { createEquipmentRequest } from '../factories/equipmentRequests.js';
 import { createNotification, setNotificationPreferences } from '../factories/notifications.js';
 import { completeOrganization } from '../factories/organization.js';
@@ -67,12 +67,8 @@ async function createUserWithEveryRecord() {
   await setNotificationPreferences(server, userId, { pushToken: PRIVATE_TEXT });
   const file = { fileName: PRIVATE_TEXT, contentType: 'text/plain', content: Buffer.from('file') };
   await createDownloadLink(server, file, userId);
-  const document = await issueDocument(server, {
-    kind: 'hours_letter',
-    userId,
-    subjectName: PRIVATE_TEXT,
-    content: {},
-  });
+  const completedPickup = await createCertificatePickup(server, { userId, email });
+  const document = await createCertificate(server, completedPickup);
   await createAuditEntries([
     `/admin/people/${userId}`,
     `/admin/people/applications/${application.id}`,
@@ -82,7 +78,7 @@ async function createUserWithEveryRecord() {
   ]);
   // This leaves a message to the user in the job queue.
   await replaceBadge(server, userId);
-  return session;
+  return { ...session, document };
 }
 
 describe('DELETE /me', () => {
@@ -94,13 +90,14 @@ describe('DELETE /me', () => {
     expect(await findTablesContaining(server, user.email)).toEqual(['receipts']);
   });
 
-  it('leaves only shifts, receipts and audit summaries linked to the user', async () => {
+  it('leaves only shifts, receipts, documents and audit summaries linked to the user', async () => {
     const { user, headers } = await createUserWithEveryRecord();
 
     await deleteAccount(headers).expect(204);
 
     expect(await findTablesContaining(server, user.id)).toEqual([
       'audit_entries',
+      'documents',
       'receipts',
       'shifts',
       'users',
@@ -113,6 +110,25 @@ describe('DELETE /me', () => {
     await deleteAccount(headers).expect(204);
 
     expect(await findTablesContaining(server, PRIVATE_TEXT)).toEqual([]);
+  });
+
+  it('keeps an issued document verifiable', async () => {
+    const { headers, document } = await createUserWithEveryRecord();
+
+    await deleteAccount(headers).expect(204);
+
+    const page = await server.api.get(`/verify/${document.verificationCode}`).expect(200);
+    expect(page.text).toContain('We issued this document. Check that your copy matches');
+  });
+
+  it("ends the link to a receipt's PDF", async () => {
+    const { user, headers } = await createSignedInUser(server);
+    const { id } = await createReceipt(server, { owner: { userId: user.id } });
+    const link = await server.api.post(`/receipts/${id}/pdf-link`).set(headers).expect(201);
+
+    await deleteAccount(headers).expect(204);
+
+    await server.api.get(new URL(link.body.url).pathname).expect(404);
   });
 
   it('deletes the badge photo and the pickup photos', async () => {

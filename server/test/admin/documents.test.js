@@ -49,6 +49,12 @@ describe('the document list', () => {
   });
 });
 
+it("shows an issued certificate's number on its pickup", async () => {
+  const { number } = await createCertificate(server, pickup);
+
+  expect(await staff.getText(`/admin/pickups/${pickup.id}`)).toContain(`certificate ${number}`);
+});
+
 describe('voiding a document', () => {
   let documentPath;
 
@@ -59,6 +65,14 @@ describe('voiding a document', () => {
 
   it('records who did it and why', async () => {
     expect(await staff.getText(documentPath)).toContain('Wrong name Dana Thibodeau');
+  });
+
+  it('tells its holder, without the reason', async () => {
+    await server.runJobs();
+
+    const [{ to, subject, text }] = server.mailbox.getMessages();
+    expect([to, subject]).toEqual([pickup.email, expect.stringMatching(/D-\d+ is void$/)]);
+    expect(text).not.toContain('Wrong name');
   });
 
   it('marks its PDF', async () => {

@@ -9,6 +9,7 @@ import { deleteAccount } from '../../src/features/accounts/deleteAccount.js';
 import { completeOrganization } from '../factories/organization.js';
 import { createCorrectionRequest, createShift } from '../factories/shifts.js';
 import { buildGuest, createSignedInUser } from '../factories/users.js';
+import { signInAsStaff } from '../support/adminClient.js';
 import { downloadPdfPages, downloadPdfText } from '../support/documents.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
@@ -87,13 +88,13 @@ describe('an hours letter', () => {
     expect(await server.database('documents')).toHaveLength(1);
   });
 
-  it("is deleted with its volunteer's account", async () => {
+  it("stays valid after its volunteer's account is deleted", async () => {
     await addShift('2026-03-02');
     await postLetter().expect(201);
 
     await deleteAccount(server, volunteer.user.id);
 
-    expect(await getLetterRow()).toBeUndefined();
+    expect(await getLetterRow()).toMatchObject({ voidedAt: null });
   });
 });
 
@@ -138,6 +139,18 @@ describe('a change to a shift', () => {
     await server.database('shifts').where({ id }).update(changes);
 
     expect((await getLetterRow()).voidReason).toBe('A shift in this letter was changed.');
+  });
+
+  it('tells the volunteer which letter it voided', async () => {
+    const { id, revision } = await addShift('2026-03-02');
+    await postLetter();
+    const staff = await signInAsStaff(server);
+
+    await staff.post(`/admin/shifts/${id}/void`, { revision, reason: 'Not worked' }).expect(303);
+
+    await server.runJobs();
+    const { number } = await getLetterRow();
+    expect(server.mailbox.getMessages()[0].text).toContain(`letter that lists it (${number})`);
   });
 
   it('keeps its letter valid when the times stay the same', async () => {

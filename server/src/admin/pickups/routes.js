@@ -1,5 +1,6 @@
 import { formatLocalDate, getLocalDate, OPEN_PICKUP_STATUSES } from '@respruce/rules';
 import { z } from 'zod';
+import { findValidCertificate } from '../../features/documents/queries.js';
 import { reencodeImage } from '../../features/files/images.js';
 import { findPhotoFile } from '../../features/photos/queries.js';
 import {
@@ -39,6 +40,7 @@ export function createPickupAdminRouter(context) {
       isOpen: OPEN_PICKUP_STATUSES.includes(pickup.status),
       needsReceipt: await canUpdateCollection(context, pickup),
       receipt: pickup.receiptId && (await findReceipt(context, pickup.receiptId)),
+      certificate: await findValidCertificate(context, id),
       history: await listRecordHistory(context, `/admin/pickups/${id}`),
       scheduleForm: { values: { ...pickup, scheduledDate: pickup.pickupDate } },
       ...failedForms,

@@ -1,6 +1,5 @@
 import { cancelQueuedMessages } from '../../mail/jobs.js';
 import { deleteApplications } from '../applications/queries.js';
-import { deleteDocumentData } from '../documents/service.js';
 import { deleteUserDownloads } from '../downloads/service.js';
 import { detachEquipmentRequestsFromAccount } from '../equipment-requests/service.js';
 import { deleteFile } from '../files/queries.js';
@@ -25,7 +24,8 @@ const CLEARED_PROFILE = {
 
 /**
  * Removes a person's data in one transaction. The user row keeps its id and name for the shifts,
- * which stay without coordinates. Issued receipts stay as tax records.
+ * which stay without coordinates. Issued receipts and documents stay, so that a copy that was given
+ * to a tax office, court or auditor still verifies.
  */
 export function deleteAccount(context, id) {
   return runWithLockedUser(context, id, async (transaction, user) => {
@@ -36,7 +36,6 @@ export function deleteAccount(context, id) {
 
     await detachShiftsFromAccount(transaction, id);
     await detachEquipmentRequestsFromAccount(transaction, id);
-    await deleteDocumentData(transaction, id);
     await deletePickupData(transaction, id);
     await deleteApplications(transaction, user.email);
     await deleteUserDownloads(transaction, id);

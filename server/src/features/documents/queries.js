@@ -28,6 +28,18 @@ export async function updateDocument({ database }, conditions, changes) {
   return row;
 }
 
+/** Lists the numbers of the documents that a change to `recordId` voided in `transaction`. */
+export function listNewlyVoidedNumbers(transaction, recordId) {
+  // The trigger writes now(), which is constant within a transaction.
+  return transaction
+    .database('documents')
+    .join('documentSources', 'documentId', 'id')
+    .where({ recordId })
+    .whereRaw('voided_at = now()')
+    .orderBy('serialNumber')
+    .pluck('number');
+}
+
 /** Lists the shifts that began from `from` through `to`, each with `hasPendingCorrection`. */
 export function listShiftsInRange({ database }, userId, { from, to }) {
   return database('shifts')

@@ -1,10 +1,12 @@
 import { getLocalDate } from '@respruce/rules';
+import { runInTransaction } from '../../context.js';
 import { hashRequestBody } from '../../http/ownership.js';
 import { Problem } from '../../http/problems.js';
 import { generateVerificationCode } from '../../secrets.js';
 import { getIssuer } from '../organization/issuer.js';
 import { DOCUMENT_VOID } from './problems.js';
 import { findDocument, insertDocument, updateDocument } from './queries.js';
+import { enqueueVoidNotice } from './voidNotice.js';
 
 /**
  * Stores a document, or returns the valid one that says the same. `recordIds` are the shifts or
@@ -26,17 +28,16 @@ export async function issueDocument(transaction, { recordIds = [], ...fields }) 
   return newDocument ?? findDocument(transaction, { contentHash, voidedAt: null });
 }
 
-export async function voidDocument(context, id, voidReason) {
-  const document = await updateDocument(
-    context,
-    { id, voidedAt: null },
-    { voidedAt: context.clock.now(), voidReason },
-  );
-  if (!document) throw new Problem(DOCUMENT_VOID, `document ${id} is already void`);
-  return document;
-}
-
-/** Deletes a user's letters, statements and certificates, whose codes then no longer verify. */
-export function deleteDocumentData({ database }, userId) {
-  return database('documents').where({ userId }).delete();
+/** Voids a document and tells its holder. Only staff see `voidReason`. */
+export function voidDocument(context, id, voidReason) {
+  return runInTransaction(context, async (transaction) => {
+    const document = await updateDocument(
+      transaction,
+      { id, voidedAt: null },
+      { voidedAt: context.clock.now(), voidReason },
+    );
+    if (!document) throw new Problem(DOCUMENT_VOID, `document ${id} is already void`);
+    await enqueueVoidNotice(transaction, document);
+    return document;
+  });
 }

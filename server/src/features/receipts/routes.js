@@ -67,7 +67,7 @@ export function createReceiptRouter(context) {
     const receipt = await requireReceipt(request);
     await consumeRateLimit(context, PDF_LIMIT, receipt.id);
     const file = await renderReceiptFile(context, receipt);
-    response.status(201).json(await createDownloadLink(context, file));
+    response.status(201).json(await createDownloadLink(context, file, request.owner.userId));
   });
 
   return router;

@@ -5,6 +5,7 @@ import {
   formatMinutes,
   formatShiftTimes,
 } from '@respruce/rules';
+import { listNewlyVoidedNumbers } from '../documents/queries.js';
 import { notifyUser } from '../notifications/service.js';
 
 const TITLES_BY_CHANGE_TYPE = {
@@ -21,6 +22,13 @@ function formatDay({ clockIn }) {
 function describeShift(shift) {
   const timesText = shift.grossMinutes > 0 ? `, ${formatShiftTimes(shift)},` : '';
   return `Your shift on ${formatDay(shift)}${timesText} counts as ${formatMinutes(shift.netMinutes)}.`;
+}
+
+/** Names the hours letters that the change voided, since a school or court may hold a copy. */
+async function describeChangedShift(transaction, shift) {
+  const letterNumbers = await listNewlyVoidedNumbers(transaction, shift.id);
+  if (letterNumbers.length === 0) return describeShift(shift);
+  return `${describeShift(shift)} This voids each hours letter that lists it (${letterNumbers.join(', ')}), so get a new one from Shift history.`;
 }
 
 function notifyOwner(context, { userId }, content) {
@@ -40,17 +48,17 @@ export function notifyAutoClose(context, shift) {
 }
 
 /** @param {'added' | 'edited' | 'confirmed' | 'voided'} changeType */
-export function notifyShiftChange(context, shift, changeType, reason) {
+export async function notifyShiftChange(context, shift, changeType, reason) {
   return notifyOwner(context, shift, {
     title: TITLES_BY_CHANGE_TYPE[changeType],
-    body: `${describeShift(shift)} Staff wrote: ${reason}`,
+    body: `${await describeChangedShift(context, shift)} Staff wrote: ${reason}`,
   });
 }
 
 /** `shift` is the corrected shift, and is omitted for a declined request. */
-export function notifyCorrectionDecision(context, correction, shift) {
+export async function notifyCorrectionDecision(context, correction, shift) {
   const outcomeText = shift
-    ? describeShift(shift)
+    ? await describeChangedShift(context, shift)
     : `Your hours for ${formatDay(correction)} stay as they are.`;
   return notifyOwner(context, correction, {
     title: `Your correction was ${correction.status}`,
