@@ -1,5 +1,6 @@
 import { DAY_MS } from '@respruce/rules';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { saveLocation } from '../../src/admin/locations/queries.js';
 import { createLocation } from '../factories/locations.js';
 import { completeOrganization } from '../factories/organization.js';
 import { buildGuest } from '../factories/users.js';
@@ -97,6 +98,31 @@ describe('POST /receipts', () => {
 
     expect(response.status).toBe(429);
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
+  });
+});
+
+describe('POST /receipts a day after staff hid the site', () => {
+  beforeEach(async () => {
+    const { id, name, address, donationHours } = location;
+    const hours = { donationHours, storeHours: [], closedDates: [] };
+    await saveLocation(server, {
+      id,
+      name,
+      address,
+      coordinates: location,
+      ...hours,
+      active: false,
+    });
+    server.clock.advance(DAY_MS);
+  });
+
+  it.each([
+    ['accepts a donation made before', '2027-03-10T14:59:00Z', 201],
+    ['refuses a donation made after', '2027-03-10T15:01:00Z', 422],
+  ])('%s it was hidden', async (_description, donatedAt, expectedStatus) => {
+    const response = await postReceipt(buildReceiptRequest(location, { donatedAt }));
+
+    expect(response.status).toBe(expectedStatus);
   });
 });
 

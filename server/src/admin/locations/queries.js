@@ -16,7 +16,12 @@ export function selectLocations({ database }, { q, status }) {
 }
 
 /** Inserts the location, or updates it when `id` is given. Returns its id. */
-export async function saveLocation({ database }, location) {
+export async function saveLocation({ database, clock }, location) {
+  if (location.id && !location.active) {
+    await database('locations')
+      .where({ id: location.id, active: true })
+      .update({ deactivatedAt: clock.now() });
+  }
   const { coordinates, donationHours, storeHours, closedDates, ...columns } = location;
   const [{ id }] = await database('locations')
     .insert({

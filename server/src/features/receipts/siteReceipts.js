@@ -23,10 +23,15 @@ const IP_ADDRESS_LIMIT = { name: 'receipts_per_ip', maxCount: 1000, windowSecond
 const OWNER_LIMIT = { name: 'receipts_per_owner', maxCount: 30, windowSeconds: 3600 };
 const RECIPIENT_LIMIT = { name: 'receipts_per_recipient', maxCount: 10, windowSeconds: 3600 };
 
-async function requireNearbyLocation(context, { locationId, lat, lng }) {
+// A receipt that waited on the phone can arrive after staff have hidden its site.
+function wasActiveAt({ active, deactivatedAt }, instant) {
+  return active || (deactivatedAt !== null && instant < deactivatedAt);
+}
+
+async function requireNearbyLocation(context, { locationId, lat, lng }, donatedAt) {
   const location = await findLocation(context, locationId);
-  if (!location?.active) {
-    throw new Problem(UNKNOWN_LOCATION, `locationId ${locationId} is not an active location`);
+  if (!location || !wasActiveAt(location, donatedAt)) {
+    throw new Problem(UNKNOWN_LOCATION, `locationId ${locationId} was not active at donatedAt`);
   }
   const distanceMeters = getDistanceMeters({ lat, lng }, location);
   if (distanceMeters > RECEIPT_RADIUS_METERS) {
@@ -62,8 +67,8 @@ function getDonatedAt({ clock }, body) {
 
 async function issueSiteReceipt(context, { owner, ipAddress }, body) {
   await consumeRateLimit(context, IP_ADDRESS_LIMIT, ipAddress);
-  const location = await requireNearbyLocation(context, body);
   const donatedAt = getDonatedAt(context, body);
+  const location = await requireNearbyLocation(context, body, donatedAt);
   await assertKnownCategories(context, body.items);
   await consumeRateLimit(context, OWNER_LIMIT, owner.userId ?? owner.installationHash);
   await consumeRateLimit(context, RECIPIENT_LIMIT, normalizeEmail(body.email));
