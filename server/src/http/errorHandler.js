@@ -36,7 +36,8 @@ export function toProblem(error, request) {
 export function createErrorHandler({ logger }) {
   return function handleError(error, request, response, _next) {
     const problem = toProblem(error, request);
-    if (problem.status >= 500) logger.error({ err: error }, 'request failed');
+    // Any other problem was thrown on purpose, and the request log has its status.
+    if (problem.code === INTERNAL_ERROR.code) logger.error({ err: error }, 'request failed');
     if (response.headersSent) {
       response.destroy();
       return;

@@ -1,7 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
 import { buildGuest, createSignedInUser } from '../factories/users.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
+import { runDuringDatabaseOutage } from '../support/testDatabase.js';
 
+const PINO_ERROR_LEVEL = 50;
 const server = setUpTestServer();
 
 function postRawJson(text) {
@@ -16,6 +18,15 @@ async function readRequestLog() {
 describe('GET /health', () => {
   it('is ok when the database answers', async () => {
     expect((await server.api.get('/health')).body).toEqual({ status: 'ok' });
+  });
+
+  it('logs a database outage as one error, with its cause', async () => {
+    await runDuringDatabaseOutage(server, () => server.api.get('/health').expect(503));
+
+    const entries = server.logLines.map((line) => JSON.parse(line));
+    expect(entries.filter(({ level }) => level === PINO_ERROR_LEVEL)).toMatchObject([
+      { msg: 'health check query failed' },
+    ]);
   });
 });
 

@@ -4,25 +4,12 @@ import { createSignedInUser, createUser } from '../factories/users.js';
 import { findTablesContaining } from '../support/searchDatabase.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { postSession } from '../support/signInRequests.js';
-import { runMaintenanceQuery } from '../support/testDatabase.js';
+import { runDuringDatabaseOutage } from '../support/testDatabase.js';
 
 const CREDENTIALS = { email: 'robin@example.org', password: 'granite harbor lantern' };
 const server = setUpTestServer();
 
 const getAccount = (headers) => server.api.get('/me').set(headers);
-
-async function runDuringDatabaseOutage(callback) {
-  const databaseName = new URL(server.config.databaseUrl).pathname.slice(1);
-  await runMaintenanceQuery(`alter database ${databaseName} allow_connections false`);
-  await runMaintenanceQuery(
-    `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${databaseName}'`,
-  );
-  try {
-    return await callback();
-  } finally {
-    await runMaintenanceQuery(`alter database ${databaseName} allow_connections true`);
-  }
-}
 
 describe('signing in with a password', () => {
   it('finds the account from an address with capitals and a trailing space', async () => {
@@ -127,7 +114,7 @@ describe('a session', () => {
   it('gets a 5xx during a database outage, and works again afterwards', async () => {
     const { headers } = await createSignedInUser(server);
 
-    const response = await runDuringDatabaseOutage(() => getAccount(headers));
+    const response = await runDuringDatabaseOutage(server, () => getAccount(headers));
 
     expect(response.status).toBeGreaterThanOrEqual(500);
     await getAccount(headers).expect(200);

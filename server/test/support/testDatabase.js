@@ -20,6 +20,19 @@ export async function runMaintenanceQuery(sql) {
   }
 }
 
+export async function runDuringDatabaseOutage({ config }, callback) {
+  const databaseName = new URL(config.databaseUrl).pathname.slice(1);
+  await runMaintenanceQuery(`alter database ${databaseName} allow_connections false`);
+  await runMaintenanceQuery(
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${databaseName}'`,
+  );
+  try {
+    return await callback();
+  } finally {
+    await runMaintenanceQuery(`alter database ${databaseName} allow_connections true`);
+  }
+}
+
 /** Creates an empty database on the PostgreSQL server that DATABASE_URL names. */
 export async function createTestDatabase() {
   const name = `respruce_test_${randomBytes(6).toString('hex')}`;
