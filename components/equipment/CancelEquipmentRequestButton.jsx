@@ -5,7 +5,7 @@ import { getErrorMessage } from '../../utils/errorMessages';
 import { Button, ConfirmDialog } from '../ui';
 
 const ERROR_MESSAGES = {
-  status_conflict: "Our staff have just decided on this request, so it can't be cancelled here.",
+  status_conflict: "Our staff have just decided on this request, so it can't be canceled here.",
 };
 
 export default function CancelEquipmentRequestButton({ id }) {
@@ -15,7 +15,7 @@ export default function CancelEquipmentRequestButton({ id }) {
   async function handleConfirm() {
     try {
       await cancellation.mutateAsync(id);
-      showToast('Request cancelled.');
+      showToast('Request canceled.');
     } catch (error) {
       showToast(getErrorMessage(error, ERROR_MESSAGES));
     }

@@ -8,7 +8,7 @@ export const EQUIPMENT_STATUS_LABELS = {
   approved: 'Approved',
   fulfilled: 'Fulfilled',
   declined: 'Declined',
-  cancelled: 'Cancelled',
+  cancelled: 'Canceled',
 };
 
 /** For each status, the statuses from which a request can reach it. */

@@ -31,10 +31,10 @@ describe('Equipment requests', () => {
 
     await user.press(screen.getByText('Cancel request'));
     await user.press(await screen.findByText('Yes, cancel'));
-    await screen.findByText('Request cancelled.');
+    await screen.findByText('Request canceled.');
     await user.press(screen.getByLabelText('Back'));
 
-    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+    expect(await screen.findByText('Canceled')).toBeOnTheScreen();
   });
 
   it('explains a cancellation that an approval overtook', async () => {

@@ -225,6 +225,13 @@ input.form-control[autocomplete='one-time-code'] {
   width: 15rem;
 }
 
+/* On a tablet the search field takes its own row, which keeps the dates and the button together. */
+@container (max-width: 53.99rem) {
+  .filter-bar:has([type='date']) .filter-search {
+    flex-basis: 100%;
+  }
+}
+
 @container (max-width: 39.99rem) {
   .item-line > :is(:first-child, :last-child) {
     grid-column: 1 / -1;

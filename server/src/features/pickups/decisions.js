@@ -48,7 +48,7 @@ export function declinePickup(context, id, declineReason) {
     const pickup = await updateOpenPickup(transaction, id, changes);
     await notifyDonor(transaction, pickup, {
       title: "We can't collect your donation",
-      body: declineReason,
+      body: `Thank you for the offer, and we're sorry. ${declineReason}`,
     });
     return pickup;
   });
