@@ -2,7 +2,6 @@
 import '@expo/metro-runtime';
 import { getAdapter } from 'axios';
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
 import { Suspense, use } from 'react';
 import { Platform } from 'react-native';
 import App from '../app/App';
@@ -28,10 +27,9 @@ async function loadPreviewDevice() {
 
 async function loadPhoneDevice() {
   // A static import would put native-only libraries in the preview's bundle.
-  const { phoneDevice } = await import('../services/device');
-  const [bundlerHost] = Constants.expoConfig.hostUri.split(':');
-  const apiUrl = `http://${bundlerHost}:${DEFAULT_API_PORT}`;
-  return { ...phoneDevice, network: { ...phoneDevice.network, apiUrl } };
+  // Metro can serve a dynamic import only from inside this directory.
+  const { createDevelopmentPhone } = await import('./developmentPhone');
+  return createDevelopmentPhone(DEFAULT_API_PORT);
 }
 
 const devicePromise = IS_PREVIEW ? loadPreviewDevice() : loadPhoneDevice();
