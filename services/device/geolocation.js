@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { toPermissionStatus } from './permissionStatus';
 
 const LOCATION_TIMEOUT_MS = 12_000;
 const MAX_POSITION_AGE_MS = 60_000;
@@ -9,9 +10,8 @@ const WATCH_OPTIONS = {
   mayShowUserSettingsDialog: false,
 };
 
-function toPermissionStatus({ status, ios, android }) {
-  const isApproximate = ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
-  return status === 'granted' && isApproximate ? 'approximate' : status;
+function isApproximate({ status, ios, android }) {
+  return status === 'granted' && (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse');
 }
 
 function toPosition({ coords }) {
@@ -23,10 +23,15 @@ function toPosition({ coords }) {
 }
 
 export const geolocation = {
-  getPermission: async () => toPermissionStatus(await Location.getForegroundPermissionsAsync()),
+  async getPermission() {
+    const response = await Location.getForegroundPermissionsAsync();
+    return isApproximate(response) ? 'approximate' : toPermissionStatus(response);
+  },
 
-  requestPermission: async () =>
-    toPermissionStatus(await Location.requestForegroundPermissionsAsync()),
+  async requestPermission() {
+    const response = await Location.requestForegroundPermissionsAsync();
+    return isApproximate(response) ? 'approximate' : response.status;
+  },
 
   /** Resolves to a fresh `{ lat, lng, accuracyMeters }`, or to null if none arrives in time. */
   async getPosition({ timeoutMs = LOCATION_TIMEOUT_MS } = {}) {

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { toPermissionStatus } from './permissionStatus';
 
 const CHANNEL_ID = 'updates';
 
@@ -20,11 +21,6 @@ async function createChannel() {
     name: 'Updates and reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
-}
-
-function toPermissionStatus({ status, canAskAgain }) {
-  // Android 13 and later reports 'denied' before the first prompt too.
-  return status === 'denied' && canAskAgain ? 'undetermined' : status;
 }
 
 function toLocalNotification({ identifier, content: { title, body, data } }) {

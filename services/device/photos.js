@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { toPermissionStatus } from './permissionStatus';
 
 const JPEG_QUALITY = 0.8;
 
@@ -49,7 +50,7 @@ async function storeAssets({ assets }) {
 
 /** The permission is the camera's; the system's photo picker needs none. */
 export const photos = {
-  getPermission: async () => (await ImagePicker.getCameraPermissionsAsync()).status,
+  getPermission: async () => toPermissionStatus(await ImagePicker.getCameraPermissionsAsync()),
 
   requestPermission: async () => (await ImagePicker.requestCameraPermissionsAsync()).status,
 

@@ -1,4 +1,5 @@
 import { Camera, CameraView } from 'expo-camera';
+import { toPermissionStatus } from './permissionStatus';
 
 const BARCODE_SETTINGS = { barcodeTypes: ['qr'] };
 
@@ -17,7 +18,7 @@ function ScannerView({ isTorchOn, onCodeDetected, onError, style }) {
 }
 
 export const scanner = {
-  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
+  getPermission: async () => toPermissionStatus(await Camera.getCameraPermissionsAsync()),
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
   ScannerView,
 };

@@ -20,7 +20,8 @@ describe('geolocation.getPermission', () => {
     [{ status: 'granted', ios: { accuracy: 'full' } }, 'granted'],
     [{ status: 'granted', ios: { accuracy: 'reduced' } }, 'approximate'],
     [{ status: 'granted', android: { accuracy: 'coarse' } }, 'approximate'],
-    [{ status: 'denied', android: { accuracy: 'none' } }, 'denied'],
+    [{ status: 'denied', canAskAgain: false }, 'denied'],
+    [{ status: 'denied', canAskAgain: true }, 'undetermined'],
   ])('maps %j to %s', async (response, expected) => {
     Location.getForegroundPermissionsAsync.mockResolvedValue(response);
 

@@ -22,6 +22,12 @@ describe('the scanner adapter', () => {
     expect(await scanner[adapterMethod]()).toBe('denied');
   });
 
+  it('reports an expired one-time permission as undetermined', async () => {
+    Camera.getCameraPermissionsAsync.mockResolvedValueOnce({ status: 'denied', canAskAgain: true });
+
+    expect(await scanner.getPermission()).toBe('undetermined');
+  });
+
   it('looks for QR codes only, with the back camera and the requested torch', () => {
     expect(renderCamera({ isTorchOn: true }).props).toMatchObject({
       facing: 'back',
