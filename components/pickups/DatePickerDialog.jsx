@@ -1,9 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
-import { radii, spacing } from '../../styles/theme';
-import { IconButton, Text } from '../ui';
+import { spacing } from '../../styles/theme';
+import { Dialog, IconButton, Text } from '../ui';
 
 registerTranslation('en', en);
 
@@ -24,36 +23,27 @@ export default function DatePickerDialog({
 }) {
   if (!isVisible) return null;
   return (
-    <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <View style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon="close" label="Close calendar" onPress={onCancel} />
-        </View>
-        <View testID="calendar" style={styles.calendar}>
-          <Calendar
-            locale="en"
-            mode="single"
-            date={toPhoneDate(value)}
-            validRange={{ startDate: toPhoneDate(minDate), endDate: toPhoneDate(maxDate) }}
-            onChange={({ date }) => onConfirm(lightFormat(date, 'yyyy-MM-dd'))}
-          />
-        </View>
-      </Dialog>
-    </Portal>
+    <Dialog maxWidth={350} sideMargin={0} onDismiss={onCancel}>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close calendar" onPress={onCancel} />
+      </View>
+      <View testID="calendar" style={styles.calendar}>
+        <Calendar
+          locale="en"
+          mode="single"
+          date={toPhoneDate(value)}
+          validRange={{ startDate: toPhoneDate(minDate), endDate: toPhoneDate(maxDate) }}
+          onChange={({ date }) => onConfirm(lightFormat(date, 'yyyy-MM-dd'))}
+        />
+      </View>
+    </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 350,
-    marginHorizontal: 0,
-    borderRadius: radii.sheet,
-  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

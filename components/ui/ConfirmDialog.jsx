@@ -1,8 +1,8 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
-import { radii, spacing } from '../../styles/theme';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../styles/theme';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
+import Dialog from './Dialog';
 import Text from './Text';
 
 export default function ConfirmDialog({
@@ -19,38 +19,25 @@ export default function ConfirmDialog({
 }) {
   if (!isVisible) return null;
   return (
-    <Portal>
-      <Dialog visible dismissable={!isBusy} onDismiss={onCancel} style={styles.dialog}>
-        <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text color="secondaryText">{message}</Text>
-          {children}
-          <ButtonRow>
-            <Button variant="secondary" label={cancelLabel} disabled={isBusy} onPress={onCancel} />
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              isBusy={isBusy}
-              onPress={onConfirm}
-            />
-          </ButtonRow>
-        </ScrollView>
-      </Dialog>
-    </Portal>
+    <Dialog isDismissable={!isBusy} onDismiss={onCancel} contentStyle={styles.content}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text color="secondaryText">{message}</Text>
+      {children}
+      <ButtonRow>
+        <Button variant="secondary" label={cancelLabel} disabled={isBusy} onPress={onCancel} />
+        <Button
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          isBusy={isBusy}
+          onPress={onConfirm}
+        />
+      </ButtonRow>
+    </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    width: '90%',
-    maxWidth: 440,
-    maxHeight: '85%',
-    marginHorizontal: 0,
-    borderRadius: radii.sheet,
-  },
-  scrollView: { marginTop: 0 },
   content: { gap: spacing.lg, padding: spacing.xxl },
 });
