@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { hideToast, useToastStore } from '../stores/toastStore';
 import { radii, sizes, spacing } from '../styles/theme';
 
@@ -7,6 +8,7 @@ const TOAST_DURATION_MS = 5000;
 
 export default function ToastHost() {
   const { message, isVisible } = useToastStore();
+  useAnnouncement(isVisible ? message : null);
   return (
     <Snackbar
       key={message}

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isPermanentFailure } from '../../services/api/ApiError';
 import { spacing } from '../../styles/theme';
 import { FadeInView } from '../ui';
@@ -24,15 +24,11 @@ export default function QueryContent({ query, skeleton = <ListSkeleton />, maxWi
   }
   if (data === undefined) {
     return (
-      <ScreenScrollView
-        accessible
-        role="progressbar"
-        aria-label="Loading"
-        maxWidth={maxWidth}
-        scrollEnabled={false}
-      >
-        {skeleton}
-      </ScreenScrollView>
+      <View accessible role="progressbar" aria-label="Loading" style={styles.content}>
+        <ScreenScrollView maxWidth={maxWidth} scrollEnabled={false}>
+          {skeleton}
+        </ScreenScrollView>
+      </View>
     );
   }
   return (

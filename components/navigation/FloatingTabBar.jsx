@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useStyles } from '../../hooks/useAppTheme';
 import { useTabBarOffset } from '../../hooks/useContentStyle';
 import { radii, sizes, spacing } from '../../styles/theme';
-import { Icon, SpringPressable, Text } from '../ui';
+import { Icon, SpringPressable, TAB_LIST_PROPS, Text } from '../ui';
 import { DESTINATIONS } from './destinations';
 
 const PHONE_DESTINATIONS = DESTINATIONS.filter((destination) => !destination.isTabletOnly);
@@ -15,7 +15,7 @@ export default function FloatingTabBar({ state, navigation }) {
   const activeRouteName = state.routes[state.index].name;
 
   return (
-    <View role="tablist" style={[styles.container, { bottom }]}>
+    <View {...TAB_LIST_PROPS} style={[styles.container, { bottom }]}>
       <View style={styles.bar} />
       {PHONE_DESTINATIONS.map(({ routeName, label, icon, activeIcon, opensOverTabs }) => {
         const isActive = routeName === activeRouteName;

@@ -4,7 +4,7 @@ import { useAppTheme, useStyles } from '../../hooks/useAppTheme';
 import { useLayout } from '../../hooks/useLayout';
 import { radii, spacing } from '../../styles/theme';
 import { Logo } from '../common';
-import { Icon, SpringPressable, Text } from '../ui';
+import { Icon, SpringPressable, TAB_LIST_PROPS, Text } from '../ui';
 import { DESTINATIONS } from './destinations';
 
 export default function Sidebar({ activeRouteName, onSelect }) {
@@ -24,7 +24,7 @@ export default function Sidebar({ activeRouteName, onSelect }) {
         )}
       </View>
       <ScrollView
-        role="tablist"
+        {...TAB_LIST_PROPS}
         contentContainerStyle={isSidebarCompact ? styles.compactList : styles.list}
       >
         {DESTINATIONS.map((destination) => {

@@ -1,12 +1,12 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
-import { Chip } from '../ui';
+import { Chip, TAB_LIST_PROPS } from '../ui';
 
 export default function NewsletterTabs({ tabs, selectedTab, onSelect }) {
   return (
     <ScrollView
       horizontal
-      role="tablist"
+      {...TAB_LIST_PROPS}
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
       contentContainerStyle={styles.tabs}

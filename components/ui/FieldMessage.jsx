@@ -1,10 +1,12 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Text from './Text';
 
 /** The line under a field: its error if it has one, otherwise its hint. */
 export default function FieldMessage({ error, hint }) {
+  useAnnouncement(error);
   if (error)
     return (
-      <Text role="alert" variant="caption" color="error">
+      <Text role="alert" accessibilityLiveRegion="polite" variant="caption" color="error">
         {error}
       </Text>
     );

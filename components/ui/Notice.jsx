@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { radii, sizes, spacing } from '../../styles/theme';
 import Icon from './Icon';
@@ -14,6 +15,7 @@ const DEFAULT_ICONS = {
 /** An inline message. `action` is `{ label, onPress }`. */
 export default function Notice({ tint = 'blue', icon, title, message, action }) {
   const { fill, text } = useAppTheme().tints[tint];
+  useAnnouncement(tint === 'error' ? message : null);
   return (
     <View style={[styles.notice, { backgroundColor: fill }]}>
       <Icon name={icon ?? DEFAULT_ICONS[tint] ?? 'information-outline'} size={20} color={text} />

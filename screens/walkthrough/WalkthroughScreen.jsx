@@ -64,22 +64,19 @@ export default function WalkthroughScreen() {
         onScroll={(event) => setCardIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
       >
         {CARDS.map(({ Illustration, title, message }, index) => (
-          <ScrollView
-            key={title}
-            aria-hidden={index !== cardIndex}
-            style={{ width }}
-            contentContainerStyle={styles.card}
-          >
-            <Illustration size={Math.min(width * 0.78, height * 0.42)} />
-            <View style={styles.text}>
-              <Text role="heading" variant="display" align="center">
-                {title}
-              </Text>
-              <Text color="secondaryText" align="center" style={styles.message}>
-                {message}
-              </Text>
-            </View>
-          </ScrollView>
+          <View key={title} aria-hidden={index !== cardIndex} style={{ width }}>
+            <ScrollView contentContainerStyle={styles.card}>
+              <Illustration size={Math.min(width * 0.78, height * 0.42)} />
+              <View style={styles.text}>
+                <Text role="heading" variant="display" align="center">
+                  {title}
+                </Text>
+                <Text color="secondaryText" align="center" style={styles.message}>
+                  {message}
+                </Text>
+              </View>
+            </ScrollView>
+          </View>
         ))}
       </ScrollView>
       <View style={styles.footer}>
