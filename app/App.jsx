@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppThemeProvider } from '../context/AppThemeContext';
 import { DeviceContext } from '../context/DeviceContext';
@@ -10,6 +11,18 @@ import RootNavigator from './RootNavigator';
 import Startup from './Startup';
 import ToastHost from './ToastHost';
 
+function renderContent({ hasCrashed }) {
+  // PaperProvider's own portal host would render dialogs outside the error boundary.
+  return (
+    <Startup>
+      <Portal.Host>
+        <RootNavigator opensInitialUrl={!hasCrashed} />
+      </Portal.Host>
+      <ToastHost />
+    </Startup>
+  );
+}
+
 export default function App({ device }) {
   return (
     <GestureHandlerRootView>
@@ -18,12 +31,7 @@ export default function App({ device }) {
           <DeviceContext value={device}>
             <QueryClientProvider client={queryClient}>
               <AppThemeProvider>
-                <CrashBoundary>
-                  <Startup>
-                    <RootNavigator />
-                    <ToastHost />
-                  </Startup>
-                </CrashBoundary>
+                <CrashBoundary>{renderContent}</CrashBoundary>
               </AppThemeProvider>
             </QueryClientProvider>
           </DeviceContext>

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
+import { Linking } from 'react-native';
 import SidebarLayout from '../components/navigation/SidebarLayout';
 import { useAppTheme } from '../hooks/useAppTheme';
 import WalkthroughScreen from '../screens/walkthrough/WalkthroughScreen';
@@ -14,7 +15,7 @@ import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
-export default function RootNavigator() {
+export default function RootNavigator({ opensInitialUrl }) {
   const theme = useAppTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const onboardingDone = useSettingsStore((state) => state.onboardingDone);
@@ -23,11 +24,13 @@ export default function RootNavigator() {
 
   if (!onboardingDone) return <WalkthroughScreen />;
 
+  // The library's default drops a link that takes over 150 ms to arrive, as in a slow cold start.
+  const getInitialURL = async () => (opensInitialUrl ? Linking.getInitialURL() : null);
   const routes = STACK_ROUTES.filter((route) => isSignedIn || !route.requiresSession);
   return (
     <NavigationContainer
       theme={navigationTheme}
-      linking={DEEP_LINKS}
+      linking={{ ...DEEP_LINKS, getInitialURL }}
       documentTitle={{ enabled: false }}
       onReady={() => setIsNavigationReady(true)}
     >

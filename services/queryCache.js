@@ -82,6 +82,11 @@ export async function loadQueryCache() {
   stopPersisting = queryClient.getQueryCache().subscribe(scheduleSave);
 }
 
+export function clearQueryCache() {
+  queryClient.clear();
+  return saveQueryCache();
+}
+
 export function getPrivateQueryKey(userId, ...keyParts) {
   return [PRIVATE_KEY_PREFIX, userId ?? 'guest', ...keyParts];
 }

@@ -19,13 +19,7 @@ export function useOpenNotification() {
 
   return useCallback(
     (path, notificationId) => {
-      const action = buildNavigationAction(buildAction, path);
-      // A route that requires a session does not exist for a guest.
-      if (!rootNavigation.getRootState().routeNames.includes(action.payload.name)) {
-        rootNavigation.navigate('SignIn');
-        return;
-      }
-      rootNavigation.dispatch(action);
+      rootNavigation.dispatch(buildNavigationAction(buildAction, path));
       if (notificationId) markRead([notificationId]);
     },
     [buildAction, markRead, rootNavigation],
