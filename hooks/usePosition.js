@@ -1,6 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { usePositionStore } from '../stores/positionStore';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import {
+  confirmPosition,
+  discardStalePosition,
+  storePosition,
+  usePositionStore,
+} from '../stores/positionStore';
 import { assessProximity } from '../utils/proximity';
 import { useDevice } from './useDevice';
 import { usePermission } from './usePermission';
@@ -9,8 +15,8 @@ function allowsPosition(permissionStatus) {
   return permissionStatus === 'granted' || permissionStatus === 'approximate';
 }
 
-function storePosition(position) {
-  usePositionStore.setState({ position });
+function useIsAppActive() {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 }
 
 /** Returns the latest position that any screen has received, or null. */
@@ -20,16 +26,23 @@ export function useLatestPosition() {
   return allowsPosition(status) ? position : null;
 }
 
-/** Follows the device's position while the screen is focused. Returns null when there is none. */
+/** Follows the device's position while the screen is visible. Returns null when there is none. */
 export function usePosition() {
   const { geolocation } = useDevice();
   const { status } = usePermission('geolocation');
   const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
 
   useEffect(() => {
-    if (!isFocused || !allowsPosition(status)) return undefined;
-    return geolocation.watchPosition(storePosition);
-  }, [geolocation, isFocused, status]);
+    if (!isFocused || !isAppActive || !allowsPosition(status)) return undefined;
+    discardStalePosition();
+    const stopWatching = geolocation.watchPosition(storePosition);
+    return () => {
+      stopWatching();
+      // A stationary device reports nothing, so its last position was current until now.
+      confirmPosition();
+    };
+  }, [geolocation, isAppActive, isFocused, status]);
 
   return useLatestPosition();
 }
