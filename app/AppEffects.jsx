@@ -5,6 +5,7 @@ import { usePickupPhotoCleanup } from '../hooks/pickups/usePickupPhotoCleanup';
 import { usePendingReceiptSync } from '../hooks/receipts/usePendingReceiptSync';
 import { useShiftSurfaceSync } from '../hooks/shiftSurfaces/useShiftSurfaceSync';
 import { useClockSync } from '../hooks/timeClock/useClockSync';
+import { useSharedFileCleanup } from '../hooks/useSharedFileCleanup';
 
 /** Runs the effects that must not depend on which screen is open. */
 export default function AppEffects() {
@@ -14,6 +15,7 @@ export default function AppEffects() {
   useNotificationSync();
   usePendingReceiptSync();
   usePickupPhotoCleanup();
+  useSharedFileCleanup();
   useShiftSurfaceSync();
   return null;
 }

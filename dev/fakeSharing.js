@@ -9,5 +9,8 @@ export function createFakeSharing(onOpenUrl) {
       sharedItems.push(link);
       onOpenUrl?.(link.url);
     },
+    async deleteSharedFiles() {
+      sharedItems.length = 0;
+    },
   };
 }
