@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/theme';
-import { ListRow, Notice, StatusPill } from '../ui';
+import { ListRow, Notice } from '../ui';
 
 export default function AcceptedCategoryRow({ category, tint }) {
   const [isNoteVisible, setIsNoteVisible] = useState(false);
   const rowProps = { icon: category.icon, tint, title: category.name, subtitle: category.summary };
 
   if (category.status === 'accepted') {
-    return (
-      <ListRow accessible {...rowProps} trailing={<StatusPill label="Accepted" hasDot={false} />} />
-    );
+    return <ListRow accessible {...rowProps} status={{ label: 'Accepted' }} />;
   }
   return (
     <View>
@@ -18,13 +16,7 @@ export default function AcceptedCategoryRow({ category, tint }) {
         {...rowProps}
         aria-expanded={isNoteVisible}
         onPress={() => setIsNoteVisible(!isNoteVisible)}
-        trailing={
-          <StatusPill
-            label={isNoteVisible ? 'Hide note' : 'See note'}
-            tint="warning"
-            hasDot={false}
-          />
-        }
+        status={{ label: isNoteVisible ? 'Hide note' : 'See note', tint: 'warning' }}
       />
       {isNoteVisible && (
         <View style={styles.note}>

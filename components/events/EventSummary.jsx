@@ -1,13 +1,15 @@
 import { formatDistance, formatEventTime, formatInstant } from '@respruce/rules';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../styles/theme';
 import { DateTile } from '../common';
 import { Text } from '../ui';
 
 /** An event's date tile, title, time, distance and address. */
 export default function EventSummary({ event }) {
+  const { isNarrow } = useLayout();
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, !isNarrow && styles.row]}>
       <View style={styles.leading}>
         <DateTile
           aria-hidden
@@ -21,7 +23,7 @@ export default function EventSummary({ event }) {
           </Text>
         )}
       </View>
-      <View style={styles.text}>
+      <View style={[styles.text, !isNarrow && styles.rowText]}>
         <Text variant="heading">{event.title}</Text>
         <Text variant="captionBold">{formatEventTime(event)}</Text>
         <Text variant="caption" color="secondaryText">
@@ -33,7 +35,9 @@ export default function EventSummary({ event }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  row: { flexDirection: 'row' },
+  rowText: { flex: 1 },
+  summary: { alignItems: 'flex-start', gap: spacing.md },
   leading: { gap: spacing.xs },
-  text: { flex: 1, gap: 2 },
+  text: { gap: 2 },
 });

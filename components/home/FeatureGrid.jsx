@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { Card, Grid, IconTile, Text } from '../ui';
 
-const TWO_COLUMN_MIN_WIDTH = 240;
 const THREE_COLUMN_MIN_WIDTH = 880;
 
 function buildFeatures(siteCount) {
@@ -51,9 +50,9 @@ function buildFeatures(siteCount) {
 
 export default function FeatureGrid({ siteCount }) {
   const navigation = useNavigation();
-  const { screenWidth, fontScale } = useLayout();
+  const { isNarrow, screenWidth, fontScale } = useLayout();
   const textWidth = screenWidth / fontScale;
-  const narrowColumnCount = textWidth >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+  const narrowColumnCount = isNarrow ? 1 : 2;
 
   return (
     <Grid columnCount={textWidth >= THREE_COLUMN_MIN_WIDTH ? 3 : narrowColumnCount}>

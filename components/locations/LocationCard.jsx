@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDistance, getDistanceMeters, getDonationStatus } from '@respruce/rules';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
 import { useOpenDirections } from '../../hooks/useOpenUrl';
 import { useLatestPosition } from '../../hooks/usePosition';
@@ -13,6 +14,7 @@ export default function LocationCard({ location, ...cardProps }) {
   const navigation = useNavigation();
   const openDirections = useOpenDirections();
   const position = useLatestPosition();
+  const { isNarrow } = useLayout();
   const now = useNow();
   const status = getDonationStatus(location, now);
   const { id, name, address, rating, ratingCount, timezone } = location;
@@ -20,8 +22,8 @@ export default function LocationCard({ location, ...cardProps }) {
   return (
     <Card {...cardProps}>
       <View style={styles.summary}>
-        <View style={styles.titleRow}>
-          <Text variant="heading" numberOfLines={2} style={styles.name}>
+        <View style={!isNarrow && styles.titleRow}>
+          <Text variant="heading" numberOfLines={2} style={!isNarrow && styles.name}>
             {name}
           </Text>
           {position && (

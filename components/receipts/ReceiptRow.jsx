@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { countReceiptItems, formatCount, formatLocalDate } from '@respruce/rules';
-import { StyleSheet } from 'react-native';
-import { ListRow, RowGroup, StatusPill } from '../ui';
+import { ListRow, RowGroup } from '../ui';
 
 export default function ReceiptRow({ id, siteName, donationDate, items, status }) {
   const navigation = useNavigation();
@@ -12,20 +11,9 @@ export default function ReceiptRow({ id, siteName, donationDate, items, status }
         tint={status.tint}
         title={siteName}
         subtitle={`${formatLocalDate(donationDate, 'MMM d')} · ${formatCount(countReceiptItems(items), 'item')}`}
-        trailing={
-          <StatusPill
-            label={status.label}
-            tint={status.tint}
-            hasDot={false}
-            style={styles.status}
-          />
-        }
+        status={status}
         onPress={() => navigation.navigate('ReceiptDetail', { id })}
       />
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { maxWidth: '38%' },
-});

@@ -1,23 +1,31 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../styles/theme';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import SpringPressable from './SpringPressable';
+import StatusPill from './StatusPill';
 import Text from './Text';
 
-/** A row of a RowGroup. With `onPress` it is a button, and ends in a chevron by default. */
+/**
+ * A row of a RowGroup. With `onPress` it is a button, and ends in a chevron by default. `status`
+ * holds the props of a StatusPill, which ends the row or, with large text, goes under the title.
+ */
 export default function ListRow({
   icon,
   tint,
   leading,
   title,
   subtitle,
+  status,
   trailing,
   children,
   ...containerProps
 }) {
+  const { isNarrow } = useLayout();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? SpringPressable : View;
+  const hasChevron = isPressable && !status;
   return (
     <Container style={styles.row} {...containerProps}>
       {icon ? <IconTile icon={icon} tint={tint} /> : leading}
@@ -28,9 +36,15 @@ export default function ListRow({
             {subtitle}
           </Text>
         )}
+        {status && isNarrow && (
+          <StatusPill hasDot={false} style={styles.stackedStatus} {...status} />
+        )}
         {children}
       </View>
-      {trailing ?? (isPressable && <Icon name="chevron-right" size={22} color="secondaryText" />)}
+      {status && !isNarrow && (
+        <StatusPill hasDot={false} style={styles.trailingStatus} {...status} />
+      )}
+      {trailing ?? (hasChevron && <Icon name="chevron-right" size={22} color="secondaryText" />)}
     </Container>
   );
 }
@@ -44,4 +58,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 1 },
+  stackedStatus: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  trailingStatus: { maxWidth: '38%' },
 });
