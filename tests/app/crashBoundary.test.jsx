@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { Portal } from 'react-native-paper';
-import { queryClient } from '../../services/queryCache';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
@@ -18,9 +17,21 @@ async function pressStartAgain(user) {
   await user.press(await screen.findByRole('button', { name: 'Start again' }));
 }
 
-// React logs each error that a boundary catches.
-beforeEach(() => {
+async function crashWhileOffline(crashCount) {
+  const map = { isAvailable: true, MapView: ThrowingView };
+  const { user, setDeviceState } = await renderApp(server, { adapters: { map } });
+  await screen.findByText('Near Depot');
+  await setDeviceState({ isOnline: false });
+  for (let index = 0; index < crashCount; index += 1) {
+    await user.press(await screen.findByRole('tab', { name: 'Drop-off' }));
+    await pressStartAgain(user);
+  }
+}
+
+beforeEach(async () => {
+  // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => {});
+  await server.call('createLocation', { name: 'Near Depot' });
 });
 
 describe('the error boundary', () => {
@@ -42,29 +53,15 @@ describe('the error boundary', () => {
     expect(await screen.findByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
   });
 
-  it('keeps the offline cache after one crash', async () => {
-    await server.call('createLocation', { name: 'Near Depot' });
-    const map = { isAvailable: true, MapView: ThrowingView };
-    const { user, setDeviceState } = await renderApp(server, { adapters: { map } });
-    await screen.findByText('Near Depot');
-    await setDeviceState({ isOnline: false });
-
-    await user.press(screen.getByRole('tab', { name: 'Drop-off' }));
-    await pressStartAgain(user);
+  it('keeps cached responses after one crash', async () => {
+    await crashWhileOffline(1);
 
     expect(await screen.findByText('Near Depot')).toBeOnTheScreen();
   });
 
-  it('recovers from a cached response that crashes at each launch', async () => {
-    await server.call('createLocation', { name: 'Near Depot' });
-    const { user, restartApp } = await renderApp(server);
-    await screen.findByText('Near Depot');
-    queryClient.setQueryData(['locations'], [null]);
-    await restartApp();
+  it('clears cached responses after a second crash', async () => {
+    await crashWhileOffline(2);
 
-    await pressStartAgain(user);
-    await pressStartAgain(user);
-
-    expect(await screen.findByText('Near Depot')).toBeOnTheScreen();
+    expect(await screen.findByText("We couldn't load the sites")).toBeOnTheScreen();
   });
 });
