@@ -1,12 +1,12 @@
 import path from 'node:path';
 import { formatCount } from '@respruce/rules';
 import { cleanEnv, str } from 'envalid';
+import { streamCsvFile } from '../csv/streamCsvFile.js';
 import { createDatabase } from '../database/createDatabase.js';
 import { migrateDatabase } from '../database/migrateDatabase.js';
 import { ADDRESS_COLUMNS } from '../features/geo/addressRows.js';
 import { importAddresses } from '../features/geo/importAddresses.js';
 import { createLogger } from '../logger.js';
-import { streamCsvFile } from './streamCsvFile.js';
 
 const USAGE =
   'Usage: npm run import-addresses -- FILE\nFILE is an OpenAddresses .csv or .csv.gz file.';

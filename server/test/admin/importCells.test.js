@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { parseDateCell, parseDateListCell } from '../../src/admin/imports/dateCells.js';
 import { parseHoursCell } from '../../src/admin/imports/hoursCells.js';
+import { parseDateCell, parseDateListCell } from '../../src/csv/dateCells.js';
 import { buildWeeklyHours } from '../support/hours.js';
 
 const NOW = new Date('2027-01-08T12:00:00Z');

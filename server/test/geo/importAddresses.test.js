@@ -5,7 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
 import { afterAll, describe, expect, it } from 'vitest';
-import { streamCsvFile } from '../../src/commands/streamCsvFile.js';
+import { streamCsvFile } from '../../src/csv/streamCsvFile.js';
 import { ADDRESS_COLUMNS } from '../../src/features/geo/addressRows.js';
 import { importAddresses } from '../../src/features/geo/importAddresses.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';

@@ -1,19 +1,19 @@
 import { DONOR_NAME_MAX_LENGTH, formatCount } from '@respruce/rules';
 import { z } from 'zod';
+import { sendCsv } from '../../csv/sendCsv.js';
 import { issueCertificate } from '../../features/documents/certificates.js';
 import { hasResult, importDrives } from '../../features/documents/drives.js';
 import { findValidCertificate, listDrives } from '../../features/documents/queries.js';
 import { requirePickup } from '../../features/pickups/queries.js';
 import { listRecordHistory } from '../audit/queries.js';
-import { CSV_MAX_BYTES } from '../csv/readCsv.js';
-import { sendCsv } from '../csv/sendCsv.js';
 import { fields } from '../forms/fields.js';
+import { IMPORT_FILE_MAX_BYTES } from '../forms/parsers.js';
 import { submitForm } from '../forms/submitForm.js';
 import { createSectionRouter } from '../sectionRouter.js';
 import { DRIVE_LABELS } from './driveSchema.js';
 import { DRIVE_COLUMNS, readDriveCsv } from './readDriveCsv.js';
 
-const IMPORT_SCHEMA = z.object({ file: fields.file(CSV_MAX_BYTES) });
+const IMPORT_SCHEMA = z.object({ file: fields.file(IMPORT_FILE_MAX_BYTES) });
 const ISSUE_SCHEMA = z.object({
   donorName: fields.line(DONOR_NAME_MAX_LENGTH),
   email: fields.optional(fields.email()),

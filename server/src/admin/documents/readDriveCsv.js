@@ -1,9 +1,9 @@
 import { formatCount } from '@respruce/rules';
+import { DATE_MESSAGE, parseDateCell } from '../../csv/dateCells.js';
+import { createFileProblem } from '../../csv/problems.js';
+import { readCsv } from '../../csv/readCsv.js';
 import { hasSameSerialNumber, MAX_DRIVE_COUNT } from '../../features/documents/drives.js';
 import { TOO_MANY_DRIVES } from '../../features/documents/problems.js';
-import { createFileProblem } from '../csv/decodeText.js';
-import { readCsv } from '../csv/readCsv.js';
-import { DATE_MESSAGE, parseDateCell } from '../imports/dateCells.js';
 import { createDriveSchema } from './driveSchema.js';
 
 export const DRIVE_COLUMNS = [
@@ -66,12 +66,8 @@ function parseRow(values, driveSchema, now) {
     verification: normalizeChoice(values.verification, VERIFICATION_SPELLINGS),
   });
   if (!error) return { drive };
-  const [
-    {
-      path: [key],
-      message,
-    },
-  ] = error.issues;
+  const { path, message } = error.issues[0];
+  const [key] = path;
   return { key, message: CHOICE_MESSAGES[key] ?? message };
 }
 

@@ -3,6 +3,7 @@ import multer from 'multer';
 import { INVALID_REQUEST, PAYLOAD_TOO_LARGE, Problem } from '../../http/problems.js';
 
 export const MEGABYTE = 1024 * 1024;
+export const IMPORT_FILE_MAX_BYTES = 10 * MEGABYTE;
 
 // Above the largest limit of any field, so that a file near a limit gets that field's message.
 const UPLOAD_MAX_BYTES = 32 * MEGABYTE;

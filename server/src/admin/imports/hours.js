@@ -11,12 +11,12 @@ import {
   parseShiftEntry,
 } from '@respruce/rules';
 import { z } from 'zod';
+import { DATE_MESSAGE, parseDateCell } from '../../csv/dateCells.js';
 import { getOrganization } from '../../features/organization/queries.js';
 import { getRuleProblemType } from '../../features/shifts/problems.js';
 import { addShifts } from '../../features/shifts/staffChanges.js';
 import { fields } from '../forms/fields.js';
 import { FormError, parseFields } from '../forms/submitForm.js';
-import { DATE_MESSAGE, parseDateCell } from './dateCells.js';
 import { EMAIL_COLUMN, loadUsersByEmail } from './people.js';
 import { createDuplicateDetector } from './planImport.js';
 import { isAmbiguousTimeRange, parseTimeCell } from './timeCells.js';

@@ -1,10 +1,10 @@
 import { SERVICE_STATE } from '@respruce/rules';
 import { z } from 'zod';
+import { DATE_MESSAGE, parseDateListCell } from '../../csv/dateCells.js';
 import { getCoordinatesError } from '../forms/coordinates.js';
 import { fields } from '../forms/fields.js';
 import { FormError, parseFields } from '../forms/submitForm.js';
 import { LOCATION_TEXT_SCHEMA } from '../locations/form.js';
-import { DATE_MESSAGE, parseDateListCell } from './dateCells.js';
 import { parseHoursCell } from './hoursCells.js';
 
 const OPTIONAL_COLUMNS = [

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { formatCount } from '@respruce/rules';
-import { createFileProblem } from '../csv/decodeText.js';
-import { readCsv } from '../csv/readCsv.js';
+import { createFileProblem } from '../../csv/problems.js';
+import { readCsv } from '../../csv/readCsv.js';
 import { FormError } from '../forms/submitForm.js';
 import { readJson } from './readJson.js';
 

@@ -1,4 +1,5 @@
-import { createFileProblem, decodeText } from '../csv/decodeText.js';
+import { decodeText } from '../../csv/decodeText.js';
+import { createFileProblem } from '../../csv/problems.js';
 
 function isObject(value) {
   return typeof value === 'object' && value !== null;

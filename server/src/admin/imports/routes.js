@@ -1,9 +1,8 @@
 import { formatCount } from '@respruce/rules';
 import { z } from 'zod';
-import { CSV_MAX_BYTES } from '../csv/readCsv.js';
-import { sendCsv } from '../csv/sendCsv.js';
+import { sendCsv } from '../../csv/sendCsv.js';
 import { fields } from '../forms/fields.js';
-import { MEGABYTE } from '../forms/parsers.js';
+import { IMPORT_FILE_MAX_BYTES, MEGABYTE } from '../forms/parsers.js';
 import { buildFailedForm, FormError, parseForm, submitForm } from '../forms/submitForm.js';
 import { createSectionRouter } from '../sectionRouter.js';
 import { hoursImporter } from './hours.js';
@@ -15,7 +14,7 @@ import { deleteUpload, insertUpload, requireUpload } from './uploads.js';
 
 const IMPORTERS = [locationImporter, peopleImporter, hoursImporter, ratingImporter];
 
-const UPLOAD_SCHEMA = z.object({ file: fields.file(CSV_MAX_BYTES) });
+const UPLOAD_SCHEMA = z.object({ file: fields.file(IMPORT_FILE_MAX_BYTES) });
 const CONFIRMATION_SCHEMA = z.object({ sendEmail: fields.checkbox() });
 
 function sendTemplate(response, { key, columns, jsonTemplate }) {
@@ -58,7 +57,11 @@ function createImporterRouter(context, importer) {
   const path = `/imports/${importer.key}`;
 
   function renderUploadPage(response, form) {
-    response.render('imports/upload', { importer, form, maxMegabytes: CSV_MAX_BYTES / MEGABYTE });
+    response.render('imports/upload', {
+      importer,
+      form,
+      maxMegabytes: IMPORT_FILE_MAX_BYTES / MEGABYTE,
+    });
   }
 
   async function renderPreview(request, response, form) {

@@ -1,7 +1,7 @@
 import { EQUIPMENT_STATUS_LABELS, PICKUP_STATUS_LABELS } from '@respruce/rules';
+import { sendCsv } from '../../csv/sendCsv.js';
 import { autoCloseOverdueShifts } from '../../features/shifts/service.js';
 import { INVALID_REQUEST, Problem } from '../../http/problems.js';
-import { sendCsv } from '../csv/sendCsv.js';
 import { fetchListPage } from '../lists/paging.js';
 import { createSectionRouter } from '../sectionRouter.js';
 import { listPresetRanges, readReportRange } from './dateRanges.js';

@@ -3,12 +3,8 @@ import { createInterface } from 'node:readline';
 import { compose } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import Papa from 'papaparse';
-import {
-  assertCompleteHeader,
-  assertNoExtraCells,
-  cleanCell,
-  findHeader,
-} from '../admin/csv/readCsv.js';
+import { extractRows } from './extractRows.js';
+import { readHeader } from './header.js';
 
 const BATCH_LINE_COUNT = 2000;
 
@@ -42,15 +38,7 @@ function parseBatch(text, { delimiter }, firstRowNumber) {
   if (errors.length > 0) {
     throw new Error(`Row ${firstRowNumber + errors[0].row}: ${errors[0].message}.`);
   }
-  return data.map((cells, index) => ({
-    rowNumber: firstRowNumber + index,
-    cells: cells.map(cleanCell),
-  }));
-}
-
-function isDataRow({ rowNumber, cells }, header) {
-  const isRepeatedHeader = cells.every((cell, index) => cell === header.cells[index]);
-  return rowNumber > header.rowIndex && cells.some(Boolean) && !isRepeatedHeader;
+  return data;
 }
 
 /**
@@ -62,19 +50,9 @@ export async function* streamCsvFile(filePath, columns) {
   let firstRowNumber = 1;
 
   for await (const text of readTextBatches(filePath)) {
-    if (!header) {
-      header = findHeader(text, columns);
-      assertCompleteHeader(header, columns);
-    }
-    const rows = parseBatch(text, header, firstRowNumber);
-    firstRowNumber += rows.length;
-    const dataRows = rows.filter((row) => isDataRow(row, header));
-    assertNoExtraCells(dataRows, header);
-
-    const cellIndexes = columns.map((column) => [column.key, header.cellColumns.indexOf(column)]);
-    yield dataRows.map(({ rowNumber, cells }) => ({
-      rowNumber,
-      values: Object.fromEntries(cellIndexes.map(([key, index]) => [key, cells[index] ?? ''])),
-    }));
+    header ??= readHeader(text, columns);
+    const parsedRows = parseBatch(text, header, firstRowNumber);
+    yield extractRows(parsedRows, { header, columns, firstRowNumber });
+    firstRowNumber += parsedRows.length;
   }
 }

@@ -1,9 +1,4 @@
-import { Problem } from '../../http/problems.js';
-
-/** Creates the Problem for an upload that cannot be read. `title` tells staff the cause. */
-export function createFileProblem(title) {
-  return new Problem({ status: 422, code: 'unreadable_file', title });
-}
+import { createFileProblem } from './problems.js';
 
 /** Decodes UTF-8 and drops a byte-order mark. `formatName` is the format to ask for on failure. */
 export function decodeText(buffer, formatName) {
