@@ -2,6 +2,8 @@ import js from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 
+const TOOLING_PATTERNS = ['**/dev/*', '**/test/*'];
+
 export default defineConfig([
   js.configs.recommended,
   {
@@ -15,6 +17,13 @@ export default defineConfig([
   },
   {
     files: ['src/**', 'rules/**', 'migrations/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['**/dev/*', '**/test/*'] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: TOOLING_PATTERNS }] },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/admin/**', 'src/app.js', 'src/jobs/definitions.js'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [...TOOLING_PATTERNS, '**/admin/*'] }],
+    },
   },
 ]);
