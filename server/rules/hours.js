@@ -93,3 +93,8 @@ export function formatWeekdayHours(hours, weekday) {
         : `${formatTimeOfDay(open)} – ${formatTimeOfDay(close)}`,
     );
 }
+
+/** Like `formatWeekdayHours`, for one date. A date in `closedDates` has no intervals. */
+export function formatDateHours(hours, closedDates, localDate) {
+  return closedDates.includes(localDate) ? [] : formatWeekdayHours(hours, getWeekday(localDate));
+}

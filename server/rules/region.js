@@ -7,3 +7,9 @@ export const SERVICE_STATE = {
 
 /** Days, weeks and months are counted in this timezone. */
 export const ORGANIZATION_TIMEZONE = 'America/New_York';
+
+/** Returns whether a point is inside the bounding box of SERVICE_STATE. */
+export function isInServiceBounds({ lat, lng }) {
+  const { south, north, west, east } = SERVICE_STATE.bounds;
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}

@@ -1,4 +1,4 @@
-import { SERVICE_STATE } from '@respruce/rules';
+import { isInServiceBounds, SERVICE_STATE } from '@respruce/rules';
 
 const DECIMAL_PAIR_PATTERN = /^\(?([+-]?\d+\.\d+)°?\s*(N)?[\s,;]+([+-]?\d+\.\d+)°?\s*(W)?\)?$/i;
 
@@ -18,8 +18,7 @@ export function formatCoordinates({ lat, lng }) {
 
 /** Returns why a point cannot be used, in words for staff, or null. */
 export function getCoordinatesError({ lat, lng }) {
-  const { south, north, west, east } = SERVICE_STATE.bounds;
-  if (lat < south || lat > north || lng < west || lng > east) {
+  if (!isInServiceBounds({ lat, lng })) {
     return `That point is outside ${SERVICE_STATE.name}. Put the latitude first, and keep the minus sign on the longitude.`;
   }
   // Two decimals, which a spreadsheet may round to, can be 700 m off.

@@ -1,4 +1,4 @@
-import { formatWeekdayHours, getLocalDate, getWeekday } from '@respruce/rules';
+import { formatDateHours, getLocalDate } from '@respruce/rules';
 import { findLocation, findPlaceRating } from '../../features/locations/queries.js';
 import { hasIssuerDetails } from '../../features/organization/issuer.js';
 import { getOrganization } from '../../features/organization/queries.js';
@@ -17,8 +17,7 @@ import { WEEKDAY_NAMES } from './weeklyHours.js';
 const STATUS_LABELS = { live: 'Live', hidden: 'Hidden' };
 
 function formatHoursToday({ donationHours, closedDates, timezone }, now) {
-  const today = getLocalDate(now, timezone);
-  return closedDates.includes(today) ? [] : formatWeekdayHours(donationHours, getWeekday(today));
+  return formatDateHours(donationHours, closedDates, getLocalDate(now, timezone));
 }
 
 export function createLocationAdminRouter(context) {

@@ -1,4 +1,4 @@
-import { SERVICE_STATE } from '@respruce/rules';
+import { isInServiceBounds, SERVICE_STATE } from '@respruce/rules';
 import { getBaseKey, getNameKey } from './nameKeys.js';
 import { parseHouseNumber } from './parseAddress.js';
 
@@ -47,10 +47,8 @@ function parseName(label, text) {
     .replace(/\bus\b|(?<![\p{L}\d'’])\p{L}/gu, (match) => match.toUpperCase());
 }
 
-function isInServiceState({ lat, lng }, region) {
-  const { south, north, west, east } = SERVICE_STATE.bounds;
-  const isInBounds = lat >= south && lat <= north && lng >= west && lng <= east;
-  return isInBounds && REGION_KEYS.includes(getNameKey(region));
+function isInServiceState(position, region) {
+  return isInServiceBounds(position) && REGION_KEYS.includes(getNameKey(region));
 }
 
 /**

@@ -2,15 +2,14 @@ import {
   addDaysToLocalDate,
   findNearestLocation,
   formatCount,
+  formatDateHours,
   formatDistance,
   formatInstant,
   formatLocalDate,
   formatTimeOfDay,
-  formatWeekdayHours,
   getDistanceMeters,
   getDonationStatus,
   getLocalDate,
-  getWeekday,
   METERS_PER_MILE,
   sortByDistance,
 } from '@respruce/rules';
@@ -46,9 +45,7 @@ function describeCurrentStatus(site, now) {
 }
 
 function listDateHours({ donationHours, closedDates }, localDate) {
-  return closedDates.includes(localDate)
-    ? []
-    : formatWeekdayHours(donationHours, getWeekday(localDate));
+  return formatDateHours(donationHours, closedDates, localDate);
 }
 
 /** Returns whether a donor can still get there on `localDate`; hours that are over do not count. */
