@@ -1,9 +1,8 @@
 import {
   addDaysToLocalDate,
+  formatDateHours,
   formatLocalDate,
-  formatWeekdayHours,
   getLocalDate,
-  getWeekday,
 } from '@respruce/rules';
 import { View } from 'react-native';
 import { useStyles } from '../../hooks/useAppTheme';
@@ -21,10 +20,7 @@ export default function HoursCard({ location, now }) {
   ].filter(({ hours }) => hours);
 
   function describeHours(hours, date) {
-    const intervals = location.closedDates.includes(date)
-      ? []
-      : formatWeekdayHours(hours, getWeekday(date));
-    return intervals.join('\n') || 'Closed';
+    return formatDateHours(hours, location.closedDates, date).join('\n') || 'Closed';
   }
 
   return (
