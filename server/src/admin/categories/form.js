@@ -29,11 +29,6 @@ export const CATEGORY_ICONS = [
   'water-outline',
 ];
 
-function splitKeywords(text) {
-  const keywords = text.split(/[,;\n]/).map((keyword) => keyword.trim());
-  return [...new Set(keywords.filter(Boolean))];
-}
-
 export const CATEGORY_SCHEMA = z
   .object({
     name: fields.line(60),
@@ -41,7 +36,7 @@ export const CATEGORY_SCHEMA = z
     icon: fields.choice(CATEGORY_ICONS),
     summary: fields.optional(fields.line(120), ''),
     note: fields.optional(fields.text(500), ''),
-    keywords: fields.optional(fields.text(2000), '').transform(splitKeywords),
+    keywords: fields.list(2000, /[,;\n]/),
   })
   .transform((category) => ({ ...category, status: category.note ? 'accepted_note' : 'accepted' }));
 

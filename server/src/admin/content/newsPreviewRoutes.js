@@ -1,4 +1,5 @@
 import { reencodeImage } from '../../features/files/images.js';
+import { toDataUrl } from '../../features/files/urls.js';
 import { renderNewsPage } from '../../features/news/page.js';
 import { findNewsPost } from '../../features/news/queries.js';
 import { buildFailedForm, parseForm } from '../forms/submitForm.js';
@@ -17,8 +18,7 @@ const FIELD_LABELS = {
 async function getPreviewCoverUrl(post, cover) {
   if (cover === undefined) return post?.coverFileId && `/files/${post.coverFileId}`;
   if (cover === null) return null;
-  const { contentType, content } = await reencodeImage(cover, PREVIEW_COVER_MAX_SIDE_PIXELS);
-  return `data:${contentType};base64,${content.toString('base64')}`;
+  return toDataUrl(await reencodeImage(cover, PREVIEW_COVER_MAX_SIDE_PIXELS));
 }
 
 /** Serves the frame beside the news form. Neither route saves anything. */

@@ -5,14 +5,6 @@ import { KIND_LABELS, TOPIC_LABELS } from './labels.js';
 
 const LIST_MAX_LENGTH = 10_000;
 
-function createListSchema(separator) {
-  return fields
-    .optional(fields.text(LIST_MAX_LENGTH), '')
-    .transform((text) =>
-      [...new Set(text.split(separator).map((item) => item.trim()))].filter(Boolean),
-    );
-}
-
 function findUnknownPlaceholder(answer) {
   return listPlaceholderNames(answer).find((name) => !Object.hasOwn(PLACEHOLDERS, name));
 }
@@ -25,8 +17,8 @@ export const ENTRY_SCHEMA = z
     answer: fields.text(1000).refine((answer) => !findUnknownPlaceholder(answer), {
       error: ({ input }) => `{${findUnknownPlaceholder(input)}} is not in the Live data list.`,
     }),
-    phrasings: createListSchema('\n'),
-    keywords: createListSchema(/[,\n]/),
+    phrasings: fields.list(LIST_MAX_LENGTH, '\n'),
+    keywords: fields.list(LIST_MAX_LENGTH, /[,\n]/),
   })
   .refine(({ kind, keywords }) => kind === 'answer' || keywords.length > 0, {
     path: ['keywords'],

@@ -15,6 +15,11 @@ function isBlank(value) {
   return value == null || (typeof value === 'string' && value.trim() === '');
 }
 
+function splitList(text, separator) {
+  const items = text.split(separator).map((item) => item.trim());
+  return [...new Set(items.filter(Boolean))];
+}
+
 // Browsers send a line break as CRLF but count it as one character for maxlength.
 function createStringSchema(message) {
   return z.string(message).overwrite((value) => value.replaceAll('\r\n', '\n').trim());
@@ -32,6 +37,10 @@ export const fields = {
 
   /** Text on one line: each run of whitespace becomes a space. */
   line: (maxLength) => fields.text(maxLength).overwrite((text) => text.replace(/\s+/g, ' ')),
+
+  /** Optional text that is split at `separator` into distinct, trimmed items. */
+  list: (maxLength, separator) =>
+    fields.optional(fields.text(maxLength), '').transform((text) => splitList(text, separator)),
 
   /** A blank or absent field gives `blankValue`. */
   optional: (schema, blankValue = null) =>

@@ -2,6 +2,7 @@ import { updateUser } from '../accounts/queries.js';
 import { runWithLockedUser } from '../accounts/service.js';
 import { reencodeImage } from '../files/images.js';
 import { deleteFile, findFile, insertFile } from '../files/queries.js';
+import { toDataUrl } from '../files/urls.js';
 
 // The photo travels inside JSON responses, and no screen draws it larger than 128 points.
 const PHOTO_MAX_SIDE_PIXELS = 480;
@@ -13,7 +14,7 @@ export async function findBadgePhoto(context, { photoFileId }) {
 /** Returns a `data:` URL, so that the photo has no public address and the app has it offline. */
 export async function getBadgePhotoUrl(context, user) {
   const photo = await findBadgePhoto(context, user);
-  return photo ? `data:${photo.contentType};base64,${photo.content.toString('base64')}` : null;
+  return photo ? toDataUrl(photo) : null;
 }
 
 function replacePhotoFile(context, userId, file) {

@@ -18,7 +18,3 @@ export function findPublicFile({ database }, id) {
 export function deleteFile({ database }, id) {
   return database('files').where({ id }).delete();
 }
-
-export function getPublicFileUrl({ config }, id) {
-  return id ? `${config.publicBaseUrl}/files/${id}` : null;
-}

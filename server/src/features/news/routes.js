@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { requireRecord } from '../../http/problems.js';
-import { getPublicFileUrl } from '../files/queries.js';
+import { getPublicFileUrl } from '../files/urls.js';
 import { renderNewsPage } from './page.js';
 import { findPublishedNewsPost, listPublishedNewsPosts } from './queries.js';
 

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { getPublicFileUrl } from '../files/queries.js';
+import { getPublicFileUrl } from '../files/urls.js';
 import { listNewsletters } from './queries.js';
 
 export function createNewsletterRouter(context) {
