@@ -4,7 +4,7 @@ import connectPgSimple from 'connect-pg-simple';
 import { csrfSync } from 'csrf-sync';
 import session from 'express-session';
 import { createSessionToken } from '../features/sessions/tokens.js';
-import { SECURITY_HANDLERS } from '../http/authentication.js';
+import { assertActiveStaff } from '../http/authentication.js';
 import { hashToken } from '../secrets.js';
 
 const IDLE_TIMEOUT_MS = 12 * HOUR_MS;
@@ -78,7 +78,7 @@ export async function redirectWithSession(request, path, flashMessage) {
  * session refers to a row in `sessions`, so whatever revokes the user's app sessions revokes it too.
  */
 export async function startStaffSession(context, request, user) {
-  SECURITY_HANDLERS.staff({ user });
+  assertActiveStaff(user);
   await promisify(request.session.regenerate).call(request.session);
   request.session.tokenHash = hashToken(await createSessionToken(context, user.id));
   csrf.generateToken(request);

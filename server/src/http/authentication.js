@@ -39,9 +39,15 @@ function hasActiveAccount({ user }) {
   return Boolean(user);
 }
 
-function hasStaffAccount(request) {
-  if (request.user && request.user.role !== 'staff') throw new Problem(FORBIDDEN);
-  return hasActiveAccount(request);
+/** Throws forbidden unless `user` is staff, and account_closed unless the account is active. */
+export function assertActiveStaff({ role, accountStatus }) {
+  if (role !== 'staff') throw new Problem(FORBIDDEN);
+  if (accountStatus === 'closed') throw new Problem(ACCOUNT_CLOSED);
+}
+
+function hasStaffAccount({ user }) {
+  if (user) assertActiveStaff(user);
+  return Boolean(user);
 }
 
 /** One handler per security scheme in openapi.yaml. Returning false gives a 401. */
