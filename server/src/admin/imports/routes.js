@@ -1,16 +1,16 @@
-import { formatCount } from '@respruce/rules';
 import { z } from 'zod';
 import { sendCsv } from '../../csv/sendCsv.js';
 import { fields } from '../forms/fields.js';
 import { IMPORT_FILE_MAX_BYTES, MEGABYTE } from '../forms/parsers.js';
-import { buildFailedForm, FormError, parseForm, submitForm } from '../forms/submitForm.js';
+import { buildFailedForm, parseForm, submitForm } from '../forms/submitForm.js';
 import { createSectionRouter } from '../sectionRouter.js';
 import { hoursImporter } from './hours.js';
 import { locationImporter } from './locations.js';
 import { peopleImporter } from './people.js';
-import { planImport, readImportFile } from './planImport.js';
+import { readImportFile } from './planImport.js';
 import { ratingImporter } from './ratings.js';
-import { deleteUpload, insertUpload, requireUpload } from './uploads.js';
+import { planUpload, runImport } from './runImport.js';
+import { insertUpload } from './uploads.js';
 
 const IMPORTERS = [locationImporter, peopleImporter, hoursImporter, ratingImporter];
 
@@ -25,31 +25,6 @@ function sendTemplate(response, { key, columns, jsonTemplate }) {
     .filter(({ example }) => example)
     .map(({ label, example }) => [label, () => example]);
   return sendCsv(response, `${key}-template.csv`, Object.fromEntries(cellGetters), [{}]);
-}
-
-async function planUpload(context, importer, uploadId) {
-  const upload = await requireUpload(context, importer.key, uploadId);
-  const { rows, ignoredHeaders } = await planImport(context, importer, upload.content);
-  return {
-    fileName: upload.fileName,
-    ignoredHeaders,
-    rows,
-    invalidRows: rows.filter(({ status }) => status === 'invalid'),
-    records: rows.flatMap(({ record }) => record ?? []),
-  };
-}
-
-/** Plans the file again under a lock, since the records may have changed after the preview. */
-async function runImport(transaction, importer, uploadId, options) {
-  await transaction.database.raw("select pg_advisory_xact_lock(hashtext('admin_import'))");
-  const { fileName, invalidRows, records } = await planUpload(transaction, importer, uploadId);
-  if (invalidRows.length > 0) throw new FormError({ '': 'Nothing was imported.' });
-  await importer.saveRecords(transaction, records, { ...options, fileName });
-  await deleteUpload(transaction, uploadId);
-  return {
-    summary: `Imported ${formatCount(records.length, ...importer.nouns)} from ${fileName}`,
-    path: importer.listPath,
-  };
 }
 
 function createImporterRouter(context, importer) {

@@ -10,8 +10,8 @@ import { readFilters } from '../lists/filters.js';
 import { fetchListPage } from '../lists/paging.js';
 import { createSectionRouter } from '../sectionRouter.js';
 import { LOCATION_SCHEMA, toLocationFields } from './form.js';
+import { getActivationErrors } from './getActivationErrors.js';
 import { deleteLocation, saveLocation, selectLocations } from './queries.js';
-import { getActivationErrors } from './readiness.js';
 import { WEEKDAY_NAMES } from './weeklyHours.js';
 
 const STATUS_LABELS = { live: 'Live', hidden: 'Hidden' };
