@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createUser } from '../factories/users.js';
 import { createAdminClient, getPageText } from '../support/adminClient.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
+import { readSignInCode } from '../support/signInRequests.js';
 
 const CREDENTIALS = { email: 'dana@example.org', password: 'correct horse battery' };
 
@@ -25,7 +26,7 @@ describe('signing in', () => {
     await createStaff();
     await client.post('/admin/sign-in/code-request', { email: 'Dana@Example.org ' });
     await server.runJobs();
-    const [code] = server.mailbox.getMessages()[0].text.match(/\b\d{6}\b/);
+    const code = readSignInCode(server);
 
     await client.post('/admin/sign-in/code', { code });
 

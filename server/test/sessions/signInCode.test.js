@@ -4,7 +4,13 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createUser } from '../factories/users.js';
 import { repeatRequest } from '../support/repeatRequest.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
-import { getOtherCode, postSession, receiveSignInCode } from '../support/signInRequests.js';
+import {
+  getOtherCode,
+  postCodeRequest,
+  postSession,
+  readSignInCode,
+  receiveSignInCode,
+} from '../support/signInRequests.js';
 
 vi.mock('node:crypto', async (importOriginal) => {
   const crypto = await importOriginal();
@@ -20,7 +26,6 @@ beforeEach(async () => {
 });
 
 const postCode = (code, email = EMAIL) => postSession(server, { email, code });
-const requestCode = (email) => server.api.post('/sign-in-codes').send({ email });
 
 describe('requesting a code', () => {
   it('mails 004271 when the generator returns 4271', async () => {
@@ -33,27 +38,27 @@ describe('requesting a code', () => {
   });
 
   it('answers an unknown address like a known one and sends nothing', async () => {
-    await requestCode('nobody@example.org').expect(204);
+    await postCodeRequest(server, 'nobody@example.org').expect(204);
     await server.runJobs();
 
     expect(server.mailbox.getMessages()).toEqual([]);
   });
 
   it('refuses text that is not an e-mail address', async () => {
-    const response = await requestCode('robin@example.org, sam@example.org');
+    const response = await postCodeRequest(server, 'robin@example.org, sam@example.org');
 
     expect(response.body).toMatchObject({ status: 422, code: 'invalid_email' });
   });
 
   it('sends a working code once the mail server is back', async () => {
     server.mailbox.setAvailable(false);
-    await requestCode(EMAIL).expect(204);
+    await postCodeRequest(server, EMAIL).expect(204);
     await server.runJobs();
     server.mailbox.setAvailable(true);
 
     await server.runJobs({ includeDelayed: true });
 
-    const [code] = server.mailbox.getMessages()[0].text.match(/\d{6}/);
+    const code = readSignInCode(server);
     await postCode(code).expect(201);
   });
 

@@ -2,14 +2,13 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createUser } from '../factories/users.js';
 import { repeatRequest } from '../support/repeatRequest.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
-import { postSession, receiveSignInCode } from '../support/signInRequests.js';
+import { postCodeRequest, postSession, receiveSignInCode } from '../support/signInRequests.js';
 
 const CREDENTIALS = { email: 'robin@example.org', password: 'granite harbor lantern' };
 const server = setUpTestServer();
 
 beforeEach(() => createUser(server, CREDENTIALS));
 
-const requestCode = (email) => server.api.post('/sign-in-codes').send({ email });
 const postWrongPassword = () => postSession(server, { ...CREDENTIALS, password: 'incorrect' });
 
 describe('sign-in rate limits', () => {
@@ -17,15 +16,15 @@ describe('sign-in rate limits', () => {
     ['a known', CREDENTIALS.email],
     ['an unknown', 'nobody@example.org'],
   ])('refuses the sixth code request for %s address', async (_kind, email) => {
-    const statuses = await repeatRequest(6, () => requestCode(email));
+    const statuses = await repeatRequest(6, () => postCodeRequest(server, email));
 
     expect(statuses).toEqual([204, 204, 204, 204, 204, 429]);
   });
 
   it('counts every spelling of an address together', async () => {
-    await repeatRequest(5, () => requestCode(CREDENTIALS.email));
+    await repeatRequest(5, () => postCodeRequest(server, CREDENTIALS.email));
 
-    await requestCode(' ROBIN@example.org').expect(429);
+    await postCodeRequest(server, ' ROBIN@example.org').expect(429);
   });
 
   it('refuses the right password after 10 wrong ones', async () => {
@@ -68,19 +67,23 @@ describe('sign-in rate limits', () => {
   });
 
   it('lets 200 people on one network each ask for a code', async () => {
-    const statuses = await repeatRequest(200, (index) => requestCode(`user${index}@example.org`));
+    const statuses = await repeatRequest(200, (index) =>
+      postCodeRequest(server, `user${index}@example.org`),
+    );
 
     expect(new Set(statuses)).toEqual(new Set([204]));
   });
 
   it('refuses the 2,001st request in an hour from one IP address', async () => {
-    await requestCode('first@example.org');
+    await postCodeRequest(server, 'first@example.org');
     await server
       .database('rateLimits')
       .whereLike('key', 'sign_in_requests_per_ip:%')
       .update({ points: 1999 });
 
-    const statuses = await repeatRequest(2, (index) => requestCode(`user${index}@example.org`));
+    const statuses = await repeatRequest(2, (index) =>
+      postCodeRequest(server, `user${index}@example.org`),
+    );
 
     expect(statuses).toEqual([204, 429]);
   });
