@@ -44,6 +44,14 @@ describe('POST /receipts', () => {
     expect(response.body).toMatchObject({ donationDate: '2027-03-04', issueDate: '2027-03-10' });
   });
 
+  it("keeps the donor's name on one line", async () => {
+    const response = await postReceipt(
+      buildReceiptRequest(location, { donorName: 'Alex\n Morin' }),
+    );
+
+    expect(response.body.donorName).toBe('Alex Morin');
+  });
+
   it('normalizes the e-mail address', async () => {
     const response = await postReceipt(
       buildReceiptRequest(location, { email: ' Alex@Example.ORG ' }),

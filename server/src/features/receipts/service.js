@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { countReceiptItems, getLocalDate, MINUTE_MS, ORGANIZATION_TIMEZONE } from '@respruce/rules';
+import {
+  countReceiptItems,
+  getLocalDate,
+  MINUTE_MS,
+  normalizeDisplayName,
+  ORGANIZATION_TIMEZONE,
+} from '@respruce/rules';
 import { runInTransaction } from '../../context.js';
 import { getOwnerColumns } from '../../http/ownership.js';
 import { Problem } from '../../http/problems.js';
@@ -43,7 +49,7 @@ export async function issueReceipt(context, donation) {
     siteName: site.name,
     siteAddress: site.address,
     issuer: await getIssuer(context),
-    donorName: donation.donorName.trim(),
+    donorName: normalizeDisplayName(donation.donorName),
     email: parseEmail(donation.email),
     items: items.map(({ category, qty, condition, description = '' }) => ({
       category,
