@@ -74,6 +74,7 @@ const FILTERS = {
   number: (value) => value.toLocaleString('en-US'),
   compactNumber: COMPACT_NUMBER_FORMAT.format,
   initials: getInitials,
+  mailto: (email) => `mailto:${encodeURIComponent(email).replace('%40', '@')}`,
 };
 
 /** Template names are relative to this directory. Output is escaped; filters render null as "". */

@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
 import { BRAND_COLORS, BRAND_NAME, LOGO_PNG } from '../brand.js';
+import { getVerificationFormUrl, getVerificationUrl } from '../features/verification/url.js';
 import { drawQrCode } from './drawQrCode.js';
 import { drawTable } from './drawTable.js';
 import { BOLD_FONT, REGULAR_FONT } from './fonts.js';
@@ -97,11 +98,11 @@ function drawPageMarks(pdf, footerLines, isVoid) {
 
 /** Renders a document on the organization's letterhead and resolves to the PDF's bytes. */
 export function renderPdf(
-  { config },
+  context,
   { issuer, title, reference, verificationCode, isVoid, paragraphs, details, tables, notes },
 ) {
   const fullTitle = isVoid ? `${title} (VOID)` : title;
-  const verificationPageUrl = `${config.publicBaseUrl}/verify`;
+  const verificationFormUrl = getVerificationFormUrl(context);
   const pdf = new PdfDocument({
     size: 'LETTER',
     margins: { top: PAGE.top, left: PAGE.left, right: PAGE.left, bottom: PAGE.bottomMargin },
@@ -115,7 +116,7 @@ export function renderPdf(
   drawParagraphs(pdf, [fullTitle, 'title']);
   if (isVoid) drawParagraphs(pdf, ['This document is void. Do not rely on it.', 'warning']);
   for (const text of paragraphs) drawParagraphs(pdf, [text, 'body']);
-  drawSummaryPanel(pdf, details, `${verificationPageUrl}/${verificationCode}`);
+  drawSummaryPanel(pdf, details, getVerificationUrl(context, { verificationCode }));
   const noteParagraphs = notes.map((text) => [text, 'note']);
   const notesHeight = layOutText(pdf, noteParagraphs).height;
   for (const table of tables) drawTable(pdf, table, table === tables.at(-1) ? notesHeight : 0);
@@ -123,7 +124,7 @@ export function renderPdf(
 
   const footerLines = [
     `${fullTitle} ${reference}`,
-    `Verify at ${verificationPageUrl} with code ${verificationCode}`,
+    `Verify at ${verificationFormUrl} with code ${verificationCode}`,
   ];
   drawPageMarks(pdf, footerLines, isVoid);
   pdf.end();

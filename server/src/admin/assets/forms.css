@@ -230,6 +230,11 @@ input.form-control[autocomplete='one-time-code'] {
   .filter-bar:has([type='date']) .filter-search {
     flex-basis: 100%;
   }
+
+  .filter-bar:has([type='date']) > :has(.form-select) {
+    flex: 1 1 5rem;
+    max-width: 8.5rem;
+  }
 }
 
 @container (max-width: 39.99rem) {
