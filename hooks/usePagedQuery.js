@@ -1,8 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-
-function flattenPages({ pages }) {
-  return pages.flatMap((page) => page.items);
-}
+import { flattenPages } from '../utils/pagedList';
 
 /**
  * Reads a `{ items, nextCursor? }` list through `fetchPage(cursor)` and keeps its first pages for

@@ -1,5 +1,6 @@
 import { useClockQueueStore } from '../stores/clockQueueStore';
 import { useSessionStore } from '../stores/sessionStore';
+import { createSerialExecutor } from '../utils/createSerialExecutor';
 import { isPermanentFailure } from './api/ApiError';
 import { createClockAction } from './api/shifts';
 import { cacheShift, invalidateTimesheet } from './clockState';
@@ -7,8 +8,10 @@ import { cacheShift, invalidateTimesheet } from './clockState';
 // The server refuses a repeated id with a different body, so an action is not sent until it has
 // been saved in its final form.
 const pendingWritesByActionId = new Map();
-let lastSync = Promise.resolve();
-let isSyncWaiting = false;
+
+const runSerially = createSerialExecutor();
+// The sync that has been requested and has not started yet, if any.
+let queuedSync = null;
 
 function insertPendingEntry(newEntry) {
   return useClockQueueStore.setState(({ pendingEntries }) => {
@@ -72,7 +75,7 @@ function dequeueEntry(entry, refusalCode) {
   }));
 }
 
-/** Returns whether the server gave a final answer, which takes the entry out of the queue. */
+/** Returns whether `entry` was dequeued, which follows a success or a permanent failure. */
 async function sendEntry(entry) {
   let refusalCode;
   try {
@@ -95,8 +98,12 @@ async function sendPendingEntries() {
   // The account and the queue can change during any await, so each pass reads both again.
   for (let entry = findNextEntry(); entry; entry = findNextEntry()) {
     const pendingWrites = pendingWritesByActionId.get(entry.action.id);
-    if (pendingWrites) await pendingWrites;
-    else if (!(await sendEntry(entry))) return;
+    if (pendingWrites) {
+      await pendingWrites;
+      continue;
+    }
+    const isDequeued = await sendEntry(entry);
+    if (!isDequeued) return;
   }
 }
 
@@ -105,14 +112,11 @@ async function sendPendingEntries() {
  * made during a sync share one further sync after it. Never rejects.
  */
 export function syncClockQueue() {
-  if (!isSyncWaiting) {
-    isSyncWaiting = true;
-    lastSync = lastSync.then(() => {
-      isSyncWaiting = false;
-      return sendPendingEntries().catch(console.warn);
-    });
-  }
-  return lastSync;
+  queuedSync ??= runSerially(() => {
+    queuedSync = null;
+    return sendPendingEntries().catch(console.warn);
+  });
+  return queuedSync;
 }
 
 export function dismissRefusedActions(shiftId) {

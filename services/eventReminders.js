@@ -1,19 +1,12 @@
 import { formatEventTime } from '@respruce/rules';
 import { useEventReminderStore } from '../stores/eventReminderStore';
+import { createSerialExecutor } from '../utils/createSerialExecutor';
 import { getEventPhase, getReminderTime } from '../utils/events';
-import { listEvents } from './api/events';
+import { EVENTS_QUERY_OPTIONS } from './eventsQuery';
 import { queryClient } from './queryCache';
 
-export const EVENTS_QUERY = { queryKey: ['events'], queryFn: listEvents, meta: { persist: true } };
-
-let lastOperation = Promise.resolve();
-
-/** Runs operations one at a time, so that a sync cannot restore a reminder being turned off. */
-function runSerially(operation) {
-  const result = lastOperation.then(operation);
-  lastOperation = Promise.allSettled([result]);
-  return result;
-}
+// A concurrent sync could restore a reminder that is being turned off.
+const runSerially = createSerialExecutor();
 
 function getReminderId(event) {
   return `event-reminder-${event.id}`;
@@ -52,13 +45,17 @@ async function deleteReminder(notifications, event) {
   await useEventReminderStore.setState({ events: getOtherStoredEvents(event) });
 }
 
+function hasTimeOrAddressChanged(storedEvent, event) {
+  return ['startsAt', 'endsAt', 'address'].some((field) => event[field] !== storedEvent[field]);
+}
+
 async function reconcileReminder(notifications, storedEvent, event) {
   if (!event) {
     await deleteReminder(notifications, storedEvent);
   } else if (event.status === 'cancelled') {
     await deleteReminder(notifications, event);
     await announceChange(notifications, event, 'Canceled');
-  } else if (['startsAt', 'endsAt', 'address'].some((key) => event[key] !== storedEvent[key])) {
+  } else if (hasTimeOrAddressChanged(storedEvent, event)) {
     await storeReminder(notifications, event);
     await announceChange(notifications, event, 'New time or place');
   } else if (getEventPhase(event, new Date()) === 'upcoming') {
@@ -89,6 +86,6 @@ export function reconcileEventReminders({ notifications }, events) {
 /** Fetches the events and reconciles the reminders. Works without React, after `initializeApp`. */
 export async function syncEventReminders(device) {
   if (useEventReminderStore.getState().events.length === 0) return;
-  const events = await queryClient.fetchQuery({ ...EVENTS_QUERY, staleTime: 0 });
+  const events = await queryClient.fetchQuery({ ...EVENTS_QUERY_OPTIONS, staleTime: 0 });
   await reconcileEventReminders(device, events);
 }

@@ -5,9 +5,12 @@ import {
   usePendingReceiptStore,
 } from '../stores/pendingReceiptStore';
 import { useSessionStore } from '../stores/sessionStore';
+import { createSerialExecutor } from '../utils/createSerialExecutor';
 import { isPermanentFailure } from './api/ApiError';
 import { createReceipt } from './api/receipts';
 import { cacheNewReceipt } from './receiptCache';
+
+const runSerially = createSerialExecutor();
 
 function getSessionUserId() {
   return useSessionStore.getState().user?.id;
@@ -23,8 +26,9 @@ async function sendPendingReceipt(pendingReceipt, sessionUserId) {
       // The phone's clock is ahead. Without donatedAt, the server uses its own time.
       const undatedReceipt = { ...pendingReceipt, request: { ...request, donatedAt: undefined } };
       await savePendingReceipt(undatedReceipt);
-      if (getSessionUserId() === sessionUserId)
+      if (getSessionUserId() === sessionUserId) {
         await sendPendingReceipt(undatedReceipt, sessionUserId);
+      }
     } else {
       await savePendingReceipt({
         ...pendingReceipt,
@@ -39,21 +43,16 @@ async function sendPendingReceipt(pendingReceipt, sessionUserId) {
 
 async function sendPendingReceipts() {
   const sessionUserId = getSessionUserId();
-  for (const pendingReceipt of selectPendingReceipts(
-    usePendingReceiptStore.getState(),
-    sessionUserId,
-  )) {
+  const pendingReceipts = selectPendingReceipts(usePendingReceiptStore.getState(), sessionUserId);
+  for (const pendingReceipt of pendingReceipts) {
     if (getSessionUserId() !== sessionUserId) return;
     if (!pendingReceipt.isRefused) await sendPendingReceipt(pendingReceipt, sessionUserId);
   }
 }
 
-let latestSync = Promise.resolve();
-
 /** Tries once to send each waiting receipt. Calls run one after the other. */
 export function syncPendingReceipts() {
-  latestSync = latestSync.then(sendPendingReceipts, sendPendingReceipts);
-  return latestSync;
+  return runSerially(sendPendingReceipts);
 }
 
 /** Resolves once the receipt is saved on the phone; sending continues afterwards. */

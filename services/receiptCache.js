@@ -1,3 +1,4 @@
+import { findPagedItem, prependPagedItem } from '../utils/pagedList';
 import { getPrivateQueryKey, queryClient } from './queryCache';
 
 export function getReceiptQueryKeys(userId) {
@@ -8,19 +9,12 @@ export function getReceiptQueryKeys(userId) {
   };
 }
 
-export function findListedReceipt(userId, id) {
-  const list = queryClient.getQueryData(getReceiptQueryKeys(userId).list);
-  return list?.pages.flatMap((page) => page.items).find((receipt) => receipt.id === id);
-}
-
 /** Caches a receipt that was just issued, so that it stays listed if the connection drops. */
 export function cacheNewReceipt(userId, receipt) {
   const keys = getReceiptQueryKeys(userId);
   const list = queryClient.getQueryData(keys.list);
-  if (list && !findListedReceipt(userId, receipt.id)) {
-    const [firstPage, ...laterPages] = list.pages;
-    const pages = [{ ...firstPage, items: [receipt, ...firstPage.items] }, ...laterPages];
-    queryClient.setQueryData(keys.list, { ...list, pages });
+  if (list && !findPagedItem(list, receipt.id)) {
+    queryClient.setQueryData(keys.list, prependPagedItem(list, receipt));
   }
   queryClient.setQueryData(keys.getDetail(receipt.id), receipt);
   queryClient.invalidateQueries({ queryKey: keys.list });

@@ -2,25 +2,25 @@
 // notification.
 import { useClockQueueStore } from '../stores/clockQueueStore';
 import { useSessionStore } from '../stores/sessionStore';
+import { createSerialExecutor } from '../utils/createSerialExecutor';
 import { enqueueClockAction, syncClockQueue } from './clockQueue';
 import { getClockState, getTimesheetQueryOptions } from './clockState';
 import { queryClient, saveQueryCache } from './queryCache';
 import { buildSurfaceSession, getSummaryQueryOptions } from './surfaceSession';
 
-let lastPublication = Promise.resolve();
+const runSerially = createSerialExecutor();
+
+function publishSession({ network, shiftSurfaces }) {
+  const session = buildSurfaceSession(network.apiUrl);
+  return session ? shiftSurfaces.saveSession(session) : shiftSurfaces.clearSession();
+}
 
 /**
  * Sends the local state to every surface. Calls run in order and each reads the state when it runs,
  * so a slow update cannot undo a sign-out. Never rejects.
  */
-export function publishShiftSurfaces({ network, shiftSurfaces }) {
-  lastPublication = lastPublication
-    .then(() => {
-      const session = buildSurfaceSession(network.apiUrl);
-      return session ? shiftSurfaces.saveSession(session) : shiftSurfaces.clearSession();
-    })
-    .catch(console.warn);
-  return lastPublication;
+export function publishShiftSurfaces(device) {
+  return runSerially(() => publishSession(device)).catch(console.warn);
 }
 
 /**

@@ -1,11 +1,12 @@
 import { useSessionStore } from '../stores/sessionStore';
+import { createSerialExecutor } from '../utils/createSerialExecutor';
 import { deleteSession } from './api/sessions';
 import { endSession } from './session';
 
 // Tokens that were signed out on this device and that the server has not yet revoked.
 const PENDING_TOKENS_KEY = 'tokensPendingRevocation';
 
-let lastUpdate = Promise.resolve();
+const runSerially = createSerialExecutor();
 
 async function readPendingTokens(secureStore) {
   return JSON.parse(await secureStore.getItem(PENDING_TOKENS_KEY)) ?? [];
@@ -13,12 +14,10 @@ async function readPendingTokens(secureStore) {
 
 /** Applies `transform` to the saved list. Updates run one at a time, so that none is lost. */
 function updatePendingTokens(secureStore, transform) {
-  async function applyUpdate() {
+  return runSerially(async () => {
     const tokens = transform(await readPendingTokens(secureStore));
     await secureStore.setItem(PENDING_TOKENS_KEY, JSON.stringify(tokens));
-  }
-  lastUpdate = lastUpdate.then(applyUpdate, applyUpdate);
-  return lastUpdate;
+  });
 }
 
 /** Asks the server to revoke each pending token. One that fails stays for the next call. */

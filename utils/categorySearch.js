@@ -6,10 +6,18 @@ const IGNORED_TERMS = new Set(
 );
 const FUZZY_OPTIONS = { fuzzy: (term) => (term.length >= 6 ? 1 : false) };
 
+function removePluralSuffix(term) {
+  return term.replace(/^(.{2,}[^s])s$/, '$1');
+}
+
 function normalizeTerm(term) {
   const lowerCaseTerm = term.toLowerCase();
   if (IGNORED_TERMS.has(lowerCaseTerm) || /^\d+$/.test(term)) return null;
-  return lowerCaseTerm.replace(/^(.{2,}[^s])s$/, '$1');
+  return removePluralSuffix(lowerCaseTerm);
+}
+
+function listSearchWords(searchText) {
+  return searchText.split(/\s+/).filter(normalizeTerm);
 }
 
 /** Returns a function that finds categories by name, brand or everyday word, best match first. */
@@ -26,13 +34,13 @@ export function createCategorySearch(categories) {
     if (exactMatches.length > 0) return exactMatches;
 
     // "Dell printer" has words from two categories, but "washing machine" is not a fax machine.
-    const words = searchText.split(/\s+/).filter(normalizeTerm);
+    const words = listSearchWords(searchText);
     const isEveryWordKnown = words.every((word) => index.search(word, FUZZY_OPTIONS).length > 0);
     return isEveryWordKnown ? index.search(searchText, FUZZY_OPTIONS) : [];
   }
 
   return function searchCategories(searchText) {
-    if (!searchText.split(/\s+/).some(normalizeTerm)) return categories;
+    if (listSearchWords(searchText).length === 0) return categories;
     return findMatches(searchText).map(({ id }) =>
       categories.find((category) => category.id === id),
     );

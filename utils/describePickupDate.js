@@ -1,12 +1,18 @@
-import { formatLocalDate, getLocalDate } from '@respruce/rules';
+import { formatInstant, formatLocalDate } from '@respruce/rules';
 
-/** Returns the date that matters in the pickup's status, as in "We're coming Mon, Jan 11". */
+const UPCOMING_DATE_PATTERN = 'EEE, MMM d';
+const PAST_DATE_PATTERN = 'MMM d, yyyy';
+
+/** Returns the date that belongs to `pickup.status`, as in "We're coming Mon, Jan 11". */
 export function describePickupDate(pickup) {
-  const [prefix, localDate, pattern] = {
-    submitted: ['You asked for', pickup.preferredDate, 'EEE, MMM d'],
-    scheduled: ["We're coming", pickup.scheduledDate, 'EEE, MMM d'],
-    completed: ['Collected', pickup.completedDate, 'MMM d, yyyy'],
-    declined: ['Sent', getLocalDate(pickup.createdAt), 'MMM d, yyyy'],
-  }[pickup.status];
-  return `${prefix} ${formatLocalDate(localDate, pattern)}`;
+  switch (pickup.status) {
+    case 'submitted':
+      return `You asked for ${formatLocalDate(pickup.preferredDate, UPCOMING_DATE_PATTERN)}`;
+    case 'scheduled':
+      return `We're coming ${formatLocalDate(pickup.scheduledDate, UPCOMING_DATE_PATTERN)}`;
+    case 'completed':
+      return `Collected ${formatLocalDate(pickup.completedDate, PAST_DATE_PATTERN)}`;
+    default:
+      return `Sent ${formatInstant(pickup.createdAt, PAST_DATE_PATTERN)}`;
+  }
 }

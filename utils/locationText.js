@@ -8,14 +8,14 @@ import {
   getWeekday,
 } from '@respruce/rules';
 
-function formatClockTime(instant, timezone) {
+function formatSiteTime(instant, timezone) {
   return formatTimeOfDay(formatInstant(instant, 'HH:mm', timezone));
 }
 
 function formatOpening(opensAt, timezone, now) {
   const today = getLocalDate(now, timezone);
   const openingDate = getLocalDate(opensAt, timezone);
-  const time = formatClockTime(opensAt, timezone);
+  const time = formatSiteTime(opensAt, timezone);
   if (openingDate === today) return time;
   const dayPattern = openingDate < addDaysToLocalDate(today, 7) ? 'EEE' : 'MMM d,';
   return `${formatInstant(opensAt, dayPattern, timezone)} ${time}`;
@@ -32,7 +32,7 @@ export function describeOpenStatus({ isOpen, closesSoon, opensAt }, timezone, no
 /** Returns text such as "until 5 PM", or null unless the site closes within a day. */
 export function describeClosing({ closesAt }, timezone, now) {
   if (!closesAt || closesAt - now >= DAY_MS) return null;
-  return `until ${formatClockTime(closesAt, timezone)}`;
+  return `until ${formatSiteTime(closesAt, timezone)}`;
 }
 
 export function describeTodaysHours({ donationHours, closedDates, timezone }, status, now) {

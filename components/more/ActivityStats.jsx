@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useReceiptTotals } from '../../hooks/receipts/useReceipts';
-import { useShiftTotals } from '../../hooks/timeClock/useShiftTotals';
+import { useClockState } from '../../hooks/timeClock/useClockState';
 import { spacing } from '../../styles/theme';
 import { StatTile } from '../common';
 
 export default function ActivityStats() {
   const { data: receiptTotals } = useReceiptTotals();
-  const { data: shiftTotals } = useShiftTotals();
+  const { data: clockState } = useClockState();
   const stats = [
-    { label: 'Hours', value: shiftTotals && Math.floor(shiftTotals.allTimeMinutes / 60) },
-    { label: 'Shifts', value: shiftTotals?.shiftCount },
+    { label: 'Hours', value: clockState && Math.floor(clockState.allTimeMinutes / 60) },
+    { label: 'Shifts', value: clockState?.shiftCount },
     {
       label: 'Items given',
       value: receiptTotals?.reduce((sum, total) => sum + total.itemCount, 0),

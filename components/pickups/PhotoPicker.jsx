@@ -1,7 +1,7 @@
 import { PICKUP_MAX_PHOTO_COUNT } from '@respruce/rules';
 import { View } from 'react-native';
-import { usePhotoPicker } from '../../hooks/pickups/usePhotoPicker';
 import { useStyles } from '../../hooks/useAppTheme';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { addDraftPhotos, usePickupDraftStore } from '../../stores/pickupDraftStore';
 import { Button, ButtonRow, Card, FieldMessage, IconTile, Notice, Text } from '../ui';
 import { spacing } from '../../styles/theme';

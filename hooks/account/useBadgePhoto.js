@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { saveSessionUser } from '../../services/account';
 import { deleteBadgePhoto, setBadgePhoto } from '../../services/api/account';
 import { showToast } from '../../stores/toastStore';
-import { usePhotoPicker } from '../pickups/usePhotoPicker';
 import { useDevice } from '../useDevice';
+import { usePhotoPicker } from '../usePhotoPicker';
 
 /** Changes the badge photo. A failed upload keeps its bytes in memory for `retryUpload`. */
 export function useBadgePhoto() {

@@ -6,7 +6,7 @@ import { setPassword } from '../../services/api/account';
 import { requestSignInCode } from '../../services/api/sessions';
 
 /**
- * Owns the password form. `confirmationField` names the field that proves who is asking:
+ * Owns the password form. `confirmationField` names the field that reauthenticates the user:
  * 'currentPassword', 'code', or null, which the server accepts just after a code sign-in.
  */
 export function usePasswordFlow(user) {
@@ -25,7 +25,7 @@ export function usePasswordFlow(user) {
     },
   });
 
-  const change = useMutation({
+  const passwordChange = useMutation({
     mutationFn: setPassword,
     onSuccess: saveSessionUser,
     onError: (error) => {
@@ -34,26 +34,27 @@ export function usePasswordFlow(user) {
     },
   });
 
-  const isSubmitting = change.isPending || codeRequest.isPending;
+  const isSubmitting = passwordChange.isPending || codeRequest.isPending;
   const submitForm = handleSubmit(({ newPassword, ...values }) => {
     if (isSubmitting) return;
     const confirmation = confirmationField && { [confirmationField]: values[confirmationField] };
-    change.mutate({ newPassword, ...confirmation });
+    passwordChange.mutate({ newPassword, ...confirmation });
   });
 
   function skipCurrentPassword() {
-    change.reset();
+    passwordChange.reset();
     setConfirmationField(null);
   }
 
-  const changeError = change.error?.code === 'confirmation_required' ? null : change.error;
+  const changeError =
+    passwordChange.error?.code === 'confirmation_required' ? null : passwordChange.error;
   return {
     confirmationField,
     control,
     codeRequest,
     error: codeRequest.error ?? changeError,
     isSubmitting,
-    isSaved: change.isSuccess,
+    isSaved: passwordChange.isSuccess,
     skipCurrentPassword,
     submitForm,
   };

@@ -38,7 +38,9 @@ export function useChat() {
   const { mutate, error } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: fetchAnswer,
-    onError: ({ code }) => code === 'question_limit_reached' && saveRemainingCount(0),
+    onError: async ({ code }) => {
+      if (code === 'question_limit_reached') await saveRemainingCount(0);
+    },
   });
 
   return {

@@ -1,10 +1,11 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import {
   cancelEquipmentRequest,
   createEquipmentRequest,
   getEquipmentRequest,
   listEquipmentRequests,
 } from '../../services/api/equipmentRequests';
+import { useListItemQuery } from '../useListItemQuery';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePrivateQueryKey } from '../useSession';
 
@@ -17,15 +18,12 @@ export function useEquipmentRequests() {
   });
 }
 
-/** Starts from the list's copy of the request, so that a listed request also opens offline. */
 export function useEquipmentRequest(id) {
-  const listState = useQueryClient().getQueryState(usePrivateQueryKey(QUERY_NAME, 'list'));
-  return useQuery({
+  return useListItemQuery({
+    listQueryKey: usePrivateQueryKey(QUERY_NAME, 'list'),
     queryKey: usePrivateQueryKey(QUERY_NAME, 'detail', id),
-    queryFn: () => getEquipmentRequest(id),
-    initialData: () =>
-      listState?.data?.pages.flatMap((page) => page.items).find((item) => item.id === id),
-    initialDataUpdatedAt: listState?.dataUpdatedAt,
+    id,
+    fetchItem: getEquipmentRequest,
     staleTime: 0,
   });
 }

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { EVENTS_QUERY, reconcileEventReminders } from '../../services/eventReminders';
+import { reconcileEventReminders } from '../../services/eventReminders';
+import { EVENTS_QUERY_OPTIONS } from '../../services/eventsQuery';
 import { useEventReminderStore } from '../../stores/eventReminderStore';
 import { useDevice } from '../useDevice';
 
@@ -8,7 +9,7 @@ import { useDevice } from '../useDevice';
 export function useEventReminderSync() {
   const device = useDevice();
   const hasReminders = useEventReminderStore((state) => state.events.length > 0);
-  const query = useQuery({ ...EVENTS_QUERY, enabled: hasReminders, staleTime: 0 });
+  const query = useQuery({ ...EVENTS_QUERY_OPTIONS, enabled: hasReminders, staleTime: 0 });
   // A list restored from storage can be older than the reminders.
   const fetchedEvents = query.isSuccess && query.isFetchedAfterMount ? query.data : null;
 

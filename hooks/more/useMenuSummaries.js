@@ -13,10 +13,10 @@ function describeReceipts(totals, now) {
 }
 
 function describeOpenPickups(pickups) {
+  const countPickups = (status) => pickups.filter((pickup) => pickup.status === status).length;
   return ['scheduled', 'submitted']
-    .map((status) => [pickups.filter((pickup) => pickup.status === status).length, status])
-    .filter(([count]) => count > 0)
-    .map(([count, status]) => `${count} ${status}`)
+    .filter((status) => countPickups(status) > 0)
+    .map((status) => `${countPickups(status)} ${status}`)
     .join(' · ');
 }
 

@@ -1,5 +1,5 @@
 import { getNewsPost, listNewsPosts } from '../../services/api/news';
-import { useListItemQuery } from '../content/useListItemQuery';
+import { useListItemQuery } from '../useListItemQuery';
 import { usePagedQuery } from '../usePagedQuery';
 
 const NEWS_QUERY_KEY = ['news'];

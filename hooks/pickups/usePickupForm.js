@@ -51,24 +51,30 @@ export function usePickupForm() {
     showStep(newStepIndex);
   }
 
-  /** Shows a refusal at its field, and returns whether it has one. */
+  function goToNextStep() {
+    goToStep(stepIndex + 1);
+  }
+
   function showFieldRefusal(error) {
     const fieldName = getRefusedFieldName(error);
-    if (!fieldName) return false;
+    if (!fieldName) return;
     showStep(getStepIndex(fieldName));
     setError(fieldName, { message: getPickupErrorMessage(error) }, { shouldFocus: true });
-    return true;
+  }
+
+  function handleAddressCheckError(error) {
+    // Without a connection the donor may go on: the server checks the address again on submit.
+    if (getRefusedFieldName(error)) showFieldRefusal(error);
+    else goToNextStep();
   }
 
   function handleValidStep(values) {
-    const goToNextStep = () => goToStep(stepIndex + 1);
     if (stepIndex === PICKUP_STEPS.length - 1) {
       submission.mutate(values, { onError: showFieldRefusal });
     } else if (stepIndex === getStepIndex('address')) {
-      // Without a connection the donor may go on: the server checks the address again on submit.
       addressCheck.mutate(values.address, {
         onSuccess: goToNextStep,
-        onError: (error) => showFieldRefusal(error) || goToNextStep(),
+        onError: handleAddressCheckError,
       });
     } else {
       goToNextStep();

@@ -1,5 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { getPickup, listPickups } from '../../services/api/pickups';
+import { replacePagedItem } from '../../utils/pagedList';
+import { useListItemQuery } from '../useListItemQuery';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePrivateQueryKey } from '../useSession';
 
@@ -12,34 +14,21 @@ export function usePickups() {
   return usePagedQuery({ queryKey: usePickupListKey(), fetchPage: listPickups, staleTime: 0 });
 }
 
-/** Starts from the pickup's entry in the saved list, so that it also opens offline. */
 export function usePickup(id) {
   const queryClient = useQueryClient();
-  const listKey = usePickupListKey();
-  const findListedPickup = () =>
-    queryClient
-      .getQueryData(listKey)
-      ?.pages.flatMap((page) => page.items)
-      .find((pickup) => pickup.id === id);
+  const listQueryKey = usePickupListKey();
 
-  async function fetchPickup() {
+  async function fetchPickupAndUpdateList() {
     const pickup = await getPickup(id);
-    const replacePickup = (page) => ({
-      ...page,
-      items: page.items.map((item) => (item.id === id ? pickup : item)),
-    });
-    queryClient.setQueryData(
-      listKey,
-      (list) => list && { ...list, pages: list.pages.map(replacePickup) },
-    );
+    queryClient.setQueryData(listQueryKey, (list) => list && replacePagedItem(list, pickup));
     return pickup;
   }
 
-  return useQuery({
+  return useListItemQuery({
+    listQueryKey,
     queryKey: usePrivateQueryKey('pickup', id),
-    queryFn: fetchPickup,
-    initialData: findListedPickup,
-    initialDataUpdatedAt: () => queryClient.getQueryState(listKey)?.dataUpdatedAt,
+    id,
+    fetchItem: fetchPickupAndUpdateList,
     staleTime: 0,
   });
 }

@@ -7,25 +7,28 @@ import {
   listReceiptTotals,
   retryReceiptEmail,
 } from '../../services/api/receipts';
-import { findListedReceipt, getReceiptQueryKeys } from '../../services/receiptCache';
+import { getReceiptQueryKeys } from '../../services/receiptCache';
 import { selectPendingReceipts, usePendingReceiptStore } from '../../stores/pendingReceiptStore';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessages';
+import { useListItemQuery } from '../useListItemQuery';
 import { usePagedQuery } from '../usePagedQuery';
 import { useSessionUser } from '../useSession';
 import { useSharePdf } from '../useSharePdf';
 
 const POLL_INTERVALS_MS = { queued: 1000, failed: 10_000, sent: false };
 
+function useReceiptQueryKeys() {
+  return getReceiptQueryKeys(useSessionUser()?.id);
+}
+
 export function useReceipts() {
-  const userId = useSessionUser()?.id;
-  return usePagedQuery({ queryKey: getReceiptQueryKeys(userId).list, fetchPage: listReceipts });
+  return usePagedQuery({ queryKey: useReceiptQueryKeys().list, fetchPage: listReceipts });
 }
 
 export function useReceiptTotals() {
-  const userId = useSessionUser()?.id;
   return useQuery({
-    queryKey: getReceiptQueryKeys(userId).totals,
+    queryKey: useReceiptQueryKeys().totals,
     queryFn: listReceiptTotals,
     meta: { persist: true },
   });
@@ -36,29 +39,30 @@ export function usePendingReceipts() {
   return usePendingReceiptStore(useShallow((state) => selectPendingReceipts(state, userId)));
 }
 
+function getPollIntervalMs({ state: { data: receipt, error } }) {
+  if (!receipt || receipt.isVoid || error) return false;
+  return POLL_INTERVALS_MS[receipt.emailStatus];
+}
+
 /** Reads one receipt, and polls until its e-mail has been sent. */
 export function useReceipt(id) {
-  const userId = useSessionUser()?.id;
-  const queryClient = useQueryClient();
-  const keys = getReceiptQueryKeys(userId);
-  return useQuery({
-    queryKey: keys.getDetail(id),
-    queryFn: () => getReceipt(id),
-    initialData: () => findListedReceipt(userId, id),
-    initialDataUpdatedAt: () => queryClient.getQueryState(keys.list).dataUpdatedAt,
+  const queryKeys = useReceiptQueryKeys();
+  return useListItemQuery({
+    listQueryKey: queryKeys.list,
+    queryKey: queryKeys.getDetail(id),
+    id,
+    fetchItem: getReceipt,
     staleTime: 0,
-    refetchInterval: ({ state: { data, error } }) =>
-      Boolean(data && !data.isVoid && !error) && POLL_INTERVALS_MS[data.emailStatus],
+    refetchInterval: getPollIntervalMs,
   });
 }
 
 export function useRetryReceiptEmail() {
-  const userId = useSessionUser()?.id;
+  const queryKeys = useReceiptQueryKeys();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: retryReceiptEmail,
-    onSuccess: (receipt) =>
-      queryClient.setQueryData(getReceiptQueryKeys(userId).getDetail(receipt.id), receipt),
+    onSuccess: (receipt) => queryClient.setQueryData(queryKeys.getDetail(receipt.id), receipt),
     onError: (error) => showToast(getErrorMessage(error)),
   });
 }

@@ -18,16 +18,16 @@ function hasSessionChanged(session, previousSession) {
 export function useShiftSurfaceSync() {
   const device = useDevice();
   const { data: clockState } = useClockState();
-  const sync = useCallback(() => syncShiftSurfaces(device), [device]);
+  const syncSurfaces = useCallback(() => syncShiftSurfaces(device), [device]);
 
-  useSyncTrigger(sync);
+  useSyncTrigger(syncSurfaces);
 
   useEffect(
     () =>
       useSessionStore.subscribe((session, previousSession) => {
-        if (hasSessionChanged(session, previousSession)) sync();
+        if (hasSessionChanged(session, previousSession)) syncSurfaces();
       }),
-    [sync],
+    [syncSurfaces],
   );
 
   useEffect(() => {

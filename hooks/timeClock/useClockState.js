@@ -30,11 +30,8 @@ export function useClockState() {
 
   useEffect(() => {
     if (!data) return undefined;
-    const updateNow = () => setNow(new Date());
-    const timer = setTimeout(
-      updateNow,
-      Math.max(0, getNextChangeMs(data.openShift, now) - Date.now()),
-    );
+    const delayMs = Math.max(0, getNextChangeMs(data.openShift, now) - Date.now());
+    const timer = setTimeout(() => setNow(new Date()), delayMs);
     return () => clearTimeout(timer);
   }, [data, now]);
 

@@ -1,9 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 import { createCorrectionRequest, listCorrectionRequests } from '../../services/api/corrections';
 import { findShift } from '../../services/api/shifts';
 import { dismissRefusedActions } from '../../services/clockQueue';
+import { useIdempotencyKey } from '../useIdempotencyKey';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePrivateQueryKey } from '../useSession';
 
@@ -34,13 +33,10 @@ export function useRecordedShift(shiftId) {
 export function useRequestCorrection(shiftId) {
   const queryClient = useQueryClient();
   const queryKey = usePrivateQueryKey('corrections');
-  const idsByContent = useRef(new Map());
+  const getIdempotencyKey = useIdempotencyKey();
 
-  // A retry reuses its id, so a lost response creates no second request.
   function sendCorrection(fields) {
-    const content = JSON.stringify(fields);
-    if (!idsByContent.current.has(content)) idsByContent.current.set(content, randomUUID());
-    return createCorrectionRequest({ id: idsByContent.current.get(content), ...fields });
+    return createCorrectionRequest({ id: getIdempotencyKey(fields), ...fields });
   }
 
   function handleSuccess() {

@@ -30,7 +30,8 @@ export function useShiftReminder() {
       return;
     }
     const date = addHoursToClockIn({ clockIn }, REMINDER_AFTER_HOURS);
-    if (isPermitted && date > Date.now())
+    if (isPermitted && date > Date.now()) {
       notifications.schedule({ ...REMINDER, date }).catch(console.warn);
+    }
   }, [notifications, isLoading, clockIn, isEnabled, isPermitted]);
 }

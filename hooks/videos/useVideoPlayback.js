@@ -1,7 +1,6 @@
 import { useEffect, useReducer } from 'react';
 
-const LOAD_TIMEOUT_MS = 20_000;
-const PLAY_TIMEOUT_MS = 10_000;
+const TIMEOUTS_MS_BY_STATUS = { loading: 20_000, starting: 10_000 };
 
 // YouTube has no code for "sign in". An age-restricted video gives 101 or 150, and the bot check
 // may raise no error and never start.
@@ -36,7 +35,7 @@ function reduceStatus(status, { type, code }) {
  */
 export function useVideoPlayback() {
   const [status, handlePlayerEvent] = useReducer(reduceStatus, 'loading');
-  const timeoutMs = { loading: LOAD_TIMEOUT_MS, starting: PLAY_TIMEOUT_MS }[status];
+  const timeoutMs = TIMEOUTS_MS_BY_STATUS[status];
 
   useEffect(() => {
     if (!timeoutMs) return undefined;

@@ -1,5 +1,5 @@
 import { getVideo, listVideos } from '../../services/api/videos';
-import { useListItemQuery } from '../content/useListItemQuery';
+import { useListItemQuery } from '../useListItemQuery';
 import { usePagedQuery } from '../usePagedQuery';
 
 const VIDEOS_QUERY_KEY = ['videos'];

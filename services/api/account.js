@@ -1,4 +1,4 @@
-import { apiClient, UPLOAD_TIMEOUT_MS } from './client';
+import { apiClient, JPEG_UPLOAD_CONFIG } from './client';
 
 /** @typedef {import('./schema').components['schemas']['User']} User */
 
@@ -25,10 +25,7 @@ export function setPassword(passwordRequest) {
  * @returns {Promise<User>}
  */
 export function setBadgePhoto(jpegBytes) {
-  return apiClient.put('/me/photo', jpegBytes, {
-    headers: { 'Content-Type': 'image/jpeg' },
-    timeout: UPLOAD_TIMEOUT_MS,
-  });
+  return apiClient.put('/me/photo', jpegBytes, JPEG_UPLOAD_CONFIG);
 }
 
 /** @returns {Promise<User>} */

@@ -4,7 +4,12 @@ import { endSession } from '../session';
 import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 10_000;
-export const UPLOAD_TIMEOUT_MS = 60_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+export const JPEG_UPLOAD_CONFIG = {
+  headers: { 'Content-Type': 'image/jpeg' },
+  timeout: UPLOAD_TIMEOUT_MS,
+};
 
 /**
  * Resolves to the response body and rejects with an ApiError. A request sends the current session

@@ -1,4 +1,4 @@
-import { apiClient, getCredentialHeaders, UPLOAD_TIMEOUT_MS } from './client';
+import { apiClient, getCredentialHeaders, JPEG_UPLOAD_CONFIG } from './client';
 
 /**
  * @param {ArrayBuffer} jpegBytes
@@ -7,8 +7,7 @@ import { apiClient, getCredentialHeaders, UPLOAD_TIMEOUT_MS } from './client';
  */
 export function uploadPhoto(id, jpegBytes, onProgress) {
   return apiClient.put(`/photos/${id}`, jpegBytes, {
-    headers: { 'Content-Type': 'image/jpeg' },
-    timeout: UPLOAD_TIMEOUT_MS,
+    ...JPEG_UPLOAD_CONFIG,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });
 }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useDevice } from '../useDevice';
-import { usePermission } from '../usePermission';
+import { useDevice } from './useDevice';
+import { usePermission } from './usePermission';
 
 /**
  * `pickPhotos('camera' | 'gallery')` passes the chosen file names to `onPick`. `notice` holds the

@@ -1,0 +1,7 @@
+import { listEvents } from './api/events';
+
+export const EVENTS_QUERY_OPTIONS = {
+  queryKey: ['events'],
+  queryFn: listEvents,
+  meta: { persist: true },
+};
