@@ -1,10 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from '../support/userActions';
 
 export const PASSWORD = 'granite harbor lantern';
-
-export async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 // userEvent fires more events after a change, by which time a complete code has closed the screen.
 export async function setCodeText(text) {
@@ -19,23 +16,23 @@ export async function waitForSignInCode(server, messageCount = 1) {
 }
 
 /** Starts on the first step of the sign-in screen. */
-export async function submitPassword(user, email, password = PASSWORD) {
-  await pressButton(user, 'Use a password instead');
-  await user.paste(screen.getByLabelText('E-mail'), email);
-  await user.paste(await screen.findByLabelText('Password'), password);
-  await pressButton(user, 'Sign in');
+export async function submitPassword(email, password = PASSWORD) {
+  await pressButton('Use a password instead');
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
 }
 
 /** Starts on a screen that has the account rows. */
-export async function signOut(user) {
-  await pressButton(user, /^Sign out/);
-  await pressButton(user, 'Yes, sign out');
+export async function signOut() {
+  await pressButton(/^Sign out/);
+  await pressButton('Yes, sign out');
   await screen.findByText("You're signed out.");
 }
 
 /** Starts on a screen that has the account rows. */
-export async function deleteAccount(user) {
-  await pressButton(user, /^Delete account/);
-  await pressButton(user, 'Delete');
+export async function deleteAccount() {
+  await pressButton(/^Delete account/);
+  await pressButton('Delete');
   await screen.findByText('Your account has been deleted.');
 }

@@ -1,25 +1,26 @@
 import { screen } from '@testing-library/react-native';
+import { loseResponse } from '../support/interceptors';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
-import { pressButton } from './accountActions';
+import { fillField, pressButton, pressRadio } from '../support/userActions';
 
 const server = setUpTestServer();
 
 async function fillApplication(email = 'hannah@example.org') {
   const app = await renderApp(server, { path: 'volunteer' });
-  await pressButton(app.user, 'Apply');
-  await app.user.paste(await screen.findByLabelText('Full name'), 'Hannah Doucette');
-  await app.user.paste(screen.getByLabelText('E-mail'), email);
+  await pressButton('Apply');
+  await fillField('Full name', 'Hannah Doucette');
+  await fillField('E-mail', email);
   return app;
 }
 
 describe('applying from the signed-out Volunteer tab', () => {
   it('sends the name, address, role and message', async () => {
-    const { user } = await fillApplication();
-    await user.press(screen.getByRole('radio', { name: 'Member' }));
-    await user.paste(screen.getByLabelText('Message (optional)'), 'I run a homework club.');
+    await fillApplication();
+    await pressRadio('Member');
+    await fillField('Message (optional)', 'I run a homework club.');
 
-    await pressButton(user, 'Send application');
+    await pressButton('Send application');
 
     expect(await screen.findByText('Application sent')).toBeOnTheScreen();
     expect(await server.call('selectRows', 'applications')).toMatchObject([
@@ -33,33 +34,31 @@ describe('applying from the signed-out Volunteer tab', () => {
   });
 
   it('marks an invalid address and sends nothing', async () => {
-    const { user } = await fillApplication('hannah@');
+    await fillApplication('hannah@');
 
-    await pressButton(user, 'Send application');
+    await pressButton('Send application');
 
     expect(await screen.findByText(/Enter an e-mail address like/)).toBeOnTheScreen();
     expect(await server.call('selectRows', 'applications')).toEqual([]);
   });
 
   it('stores one application when the first response is lost', async () => {
-    const { user, setDeviceState } = await fillApplication();
-    const loseResponse = (config, sendRequest) =>
-      sendRequest(config).then(() => Promise.reject(new Error('timeout')));
+    const { setDeviceState } = await fillApplication();
     await setDeviceState({ interceptRequest: loseResponse });
-    await pressButton(user, 'Send application');
+    await pressButton('Send application');
     await screen.findByText(/We can't reach Respruce/);
     await setDeviceState({ interceptRequest: null });
 
-    await pressButton(user, 'Send application');
+    await pressButton('Send application');
 
     await screen.findByText('Application sent');
     expect(await server.call('selectRows', 'applications')).toHaveLength(1);
   });
 
   it('asks before it discards a filled form', async () => {
-    const { user } = await fillApplication();
+    await fillApplication();
 
-    await pressButton(user, 'Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('Discard your application?')).toBeOnTheScreen();
   });

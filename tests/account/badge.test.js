@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
-import { pressButton } from './accountActions';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -25,9 +25,9 @@ describe('Badge', () => {
   });
 
   it('shows the photo and the QR code after a restart with no connection', async () => {
-    const { user, account, setDeviceState, restartApp } = await openBadge();
-    await pressButton(user, 'Add a photo');
-    await pressButton(user, 'Choose photo');
+    const { account, setDeviceState, restartApp } = await openBadge();
+    await pressButton('Add a photo');
+    await pressButton('Choose photo');
     await screen.findByText('Your badge has its new photo.');
     await setDeviceState({ isOnline: false });
 
@@ -47,9 +47,9 @@ describe('Badge', () => {
   });
 
   it('says that wallet passes are not available when the server has no certificate', async () => {
-    const { user, device } = await openBadge();
+    const { device } = await openBadge();
 
-    await pressButton(user, 'Add to wallet');
+    await pressButton('Add to wallet');
 
     expect(await screen.findByText('Wallet passes are not available')).toBeOnTheScreen();
     expect(device.linking.openedUrls).toEqual([]);

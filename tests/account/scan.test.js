@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setTimeout as delay } from 'node:timers/promises';
 import { SYSTEM_SETTINGS_URL } from '../../dev/fakeLinking';
+import { createDeferred } from '../support/createDeferred';
+import { interceptUrl } from '../support/interceptors';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
-import { pressButton } from './accountActions';
+import { pressButton } from '../support/userActions';
 
 // Longer than a code must be out of view before it counts as new.
 const BEYOND_RESCAN_DELAY_MS = 2500;
@@ -67,48 +69,48 @@ describe('Scan', () => {
   });
 
   it('ignores a slow Valid response once another code has been scanned', async () => {
-    let releaseResponse;
-    async function interceptRequest(config, sendRequest) {
+    const responseArrival = createDeferred();
+    const responseRelease = createDeferred();
+    const interceptRequest = interceptUrl('/badge-scans', async (config, sendRequest) => {
       const response = await sendRequest(config);
-      if (config.url !== '/badge-scans') return response;
-      return new Promise((resolve) => {
-        releaseResponse = () => resolve(response);
-      });
-    }
+      responseArrival.resolve();
+      await responseRelease.promise;
+      return response;
+    });
     const { device, setDeviceState } = await showValidBadge({ interceptRequest });
-    await waitFor(() => expect(releaseResponse).toBeDefined());
+    await responseArrival.promise;
     await setDeviceState({ interceptRequest: null, codeInView: 'not a badge' });
     await screen.findByText('Inactive/unknown');
 
-    releaseResponse();
+    responseRelease.resolve();
     await delay(200);
 
     expect(screen.getByText('Inactive/unknown')).toBeOnTheScreen();
     expect(device.haptics.playedEffects).toEqual(['error']);
   });
 
-  it('says that it cannot verify offline, and verifies on Retry', async () => {
-    const { user, setDeviceState } = await showValidBadge({ isOnline: false });
+  it('verifies on Retry after an offline scan', async () => {
+    const { setDeviceState } = await showValidBadge({ isOnline: false });
     await screen.findByText('Cannot verify');
     await setDeviceState({ isOnline: true, codeInView: null });
 
-    await pressButton(user, 'Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Valid: Maya Levesque')).toBeOnTheScreen();
   });
 
   it('starts the viewfinder once the camera is allowed', async () => {
-    const { user } = await openScanner({ cameraPermission: 'undetermined' });
+    await openScanner({ cameraPermission: 'undetermined' });
 
-    await pressButton(user, 'Allow camera');
+    await pressButton('Allow camera');
 
     expect(await screen.findByLabelText('Camera viewfinder')).toBeOnTheScreen();
   });
 
   it('offers the system settings when the camera is denied', async () => {
-    const { user, device } = await openScanner({ cameraPermission: 'denied' });
+    const { device } = await openScanner({ cameraPermission: 'denied' });
 
-    await pressButton(user, 'Open system settings');
+    await pressButton('Open system settings');
 
     expect(device.linking.openedUrls).toEqual([SYSTEM_SETTINGS_URL]);
   });

@@ -8,7 +8,8 @@ import { useLastRoleStore } from '../../stores/lastRoleStore';
 import { addDraftPhotos, updateDraft } from '../../stores/pickupDraftStore';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
-import { deleteAccount, PASSWORD, pressButton, signOut, submitPassword } from './accountActions';
+import { pressButton } from '../support/userActions';
+import { deleteAccount, PASSWORD, signOut, submitPassword } from './accountActions';
 
 const PRIVATE_TEXTS = {
   displayName: 'Maya Levesque',
@@ -85,10 +86,10 @@ describe('a second account on the same phone', () => {
   it.each([
     ['signs out', signOut],
     ['is deleted', deleteAccount],
-  ])('finds nothing of the first after that one %s', async (_description, leaveAccount) => {
+  ])('finds nothing of the first after that one %s', async (_description, endFirstSession) => {
     const session = await createFirstAccount();
     const secondUser = await server.call('createUser', { password: PASSWORD });
-    const { user, device, photoFileName } = await fillPhoneWithPrivateData(session);
+    const { device, photoFileName } = await fillPhoneWithPrivateData(session);
     const { id, badgeCode, photoUrl } = session.user;
     const privateValues = [
       ...Object.values(PRIVATE_TEXTS),
@@ -100,14 +101,14 @@ describe('a second account on the same phone', () => {
     ];
     expect(await findValuesOnPhone(device, privateValues)).toEqual(privateValues);
 
-    await pressButton(user, /^Maya Levesque/);
-    await leaveAccount(user);
-    await pressButton(user, 'Sign in');
-    await submitPassword(user, secondUser.email);
+    await pressButton(/^Maya Levesque/);
+    await endFirstSession();
+    await pressButton('Sign in');
+    await submitPassword(secondUser.email);
     await screen.findByText(secondUser.displayName);
 
     await waitFor(async () => expect(await findValuesOnPhone(device, privateValues)).toEqual([]));
-    await pressButton(user, /^My pickups/);
+    await pressButton(/^My pickups/);
     expect(await screen.findByText('Nothing yet')).toBeOnTheScreen();
   });
 });

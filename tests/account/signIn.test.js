@@ -2,13 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
-import {
-  PASSWORD,
-  setCodeText,
-  pressButton,
-  submitPassword,
-  waitForSignInCode,
-} from './accountActions';
+import { fillField, pressButton } from '../support/userActions';
+import { PASSWORD, setCodeText, submitPassword, waitForSignInCode } from './accountActions';
 
 const EMAIL = 'robin@example.org';
 const server = setUpTestServer();
@@ -19,14 +14,14 @@ const findIdentityCard = () => screen.findByRole('button', { name: /^Robin Pelle
 
 async function openSignIn() {
   const app = await renderApp(server, { path: 'more' });
-  await pressButton(app.user, 'Sign in');
+  await pressButton('Sign in');
   return app;
 }
 
 async function requestCode() {
   const app = await openSignIn();
-  await app.user.paste(await screen.findByLabelText('E-mail'), 'Robin@Example.org ');
-  await pressButton(app.user, 'E-mail me a code');
+  await fillField('E-mail', 'Robin@Example.org ');
+  await pressButton('E-mail me a code');
   const codeInput = await screen.findByLabelText('6-digit code');
   return { ...app, codeInput, code: await waitForSignInCode(server) };
 }
@@ -90,10 +85,10 @@ describe('signing in with a code', () => {
 
   it('signs in with a code that was sent again after the countdown', async () => {
     await server.setTime('2027-03-02T09:00:00-05:00');
-    const { user } = await requestCode();
+    await requestCode();
     await server.setTime('2027-03-02T09:00:30-05:00');
 
-    await pressButton(user, 'Send a new code');
+    await pressButton('Send a new code');
     await screen.findByText(/Resend in 0:30/);
     await setCodeText(await waitForSignInCode(server, 2));
 
@@ -101,11 +96,11 @@ describe('signing in with a code', () => {
   });
 
   it('keeps the address and explains when there is no connection', async () => {
-    const { user, setDeviceState } = await openSignIn();
+    const { setDeviceState } = await openSignIn();
     await setDeviceState({ isOnline: false });
-    await user.paste(await screen.findByLabelText('E-mail'), EMAIL);
+    await fillField('E-mail', EMAIL);
 
-    await pressButton(user, 'E-mail me a code');
+    await pressButton('E-mail me a code');
 
     expect(await screen.findByText(/We can't reach Respruce/)).toBeOnTheScreen();
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(EMAIL);
@@ -114,8 +109,8 @@ describe('signing in with a code', () => {
 
 describe('signing in with a password', () => {
   it('stays signed in after a restart', async () => {
-    const { user, restartApp } = await openSignIn();
-    await submitPassword(user, EMAIL);
+    const { restartApp } = await openSignIn();
+    await submitPassword(EMAIL);
     await findIdentityCard();
 
     await restartApp('more');
@@ -124,9 +119,9 @@ describe('signing in with a password', () => {
   });
 
   it('keeps the token in the secure store only', async () => {
-    const { user, device } = await openSignIn();
+    const { device } = await openSignIn();
 
-    await submitPassword(user, EMAIL);
+    await submitPassword(EMAIL);
     await findIdentityCard();
 
     const token = await device.secureStore.getItem('sessionToken');
@@ -136,30 +131,30 @@ describe('signing in with a password', () => {
   });
 
   it('explains a wrong password and keeps what was typed', async () => {
-    const { user } = await openSignIn();
+    await openSignIn();
 
-    await submitPassword(user, EMAIL, 'incorrect');
+    await submitPassword(EMAIL, 'incorrect');
 
     expect(await screen.findByText(/e-mail and password don't match/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('incorrect');
   });
 
   it('works after a half-typed code', async () => {
-    const { user } = await requestCode();
+    await requestCode();
     await setCodeText('12');
 
-    await submitPassword(user, EMAIL);
+    await submitPassword(EMAIL);
 
     expect(await findIdentityCard()).toBeOnTheScreen();
   });
 
   it('can be left empty in favor of a code', async () => {
-    const { user } = await openSignIn();
-    await pressButton(user, 'Use a password instead');
-    await user.paste(screen.getByLabelText('E-mail'), EMAIL);
+    await openSignIn();
+    await pressButton('Use a password instead');
+    await fillField('E-mail', EMAIL);
 
-    await pressButton(user, 'Use a code instead');
-    await pressButton(user, 'E-mail me a code');
+    await pressButton('Use a code instead');
+    await pressButton('E-mail me a code');
 
     expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
   });

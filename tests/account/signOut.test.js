@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
-import { deleteAccount, pressButton, signOut } from './accountActions';
+import { pressButton } from '../support/userActions';
+import { deleteAccount, signOut } from './accountActions';
 
 const server = setUpTestServer();
 
@@ -10,33 +11,33 @@ const listSessions = () => server.call('selectRows', 'sessions');
 async function openSettings(profile = {}) {
   const session = await server.call('createSignedInUser', profile);
   const app = await renderApp(server, { session, path: 'more' });
-  await pressButton(app.user, /^Settings/);
+  await pressButton(/^Settings/);
   return app;
 }
 
 describe('signing out', () => {
   it('revokes the session on the server', async () => {
-    const { user } = await openSettings();
+    await openSettings();
 
-    await signOut(user);
+    await signOut();
 
     await waitFor(async () => expect(await listSessions()).toEqual([]));
   });
 
   it('works with no connection', async () => {
-    const { user, setDeviceState, restartApp } = await openSettings();
+    const { setDeviceState, restartApp } = await openSettings();
     await setDeviceState({ isOnline: false });
 
-    await signOut(user);
+    await signOut();
     await restartApp('more');
 
     expect(await screen.findByText('Volunteer or member?')).toBeOnTheScreen();
   });
 
   it('revokes the session on reconnect after an offline sign-out and a restart', async () => {
-    const { user, setDeviceState, restartApp } = await openSettings();
+    const { setDeviceState, restartApp } = await openSettings();
     await setDeviceState({ isOnline: false });
-    await signOut(user);
+    await signOut();
     await restartApp('more');
     await screen.findByText('Volunteer or member?');
     expect(await listSessions()).toHaveLength(1);
@@ -49,36 +50,36 @@ describe('signing out', () => {
 
 describe('deleting the account', () => {
   it('says first that the organization keeps the shift history', async () => {
-    const { user } = await openSettings();
+    await openSettings();
 
-    await pressButton(user, /^Delete account/);
+    await pressButton(/^Delete account/);
 
     expect(await screen.findByText(/keeps your shift history/)).toBeOnTheScreen();
   });
 
   it('removes the profile from the server', async () => {
-    const { user } = await openSettings();
+    await openSettings();
 
-    await deleteAccount(user);
+    await deleteAccount();
 
     expect(await server.call('selectRows', 'users')).toMatchObject([{ email: null }]);
   });
 
   it('tells the last staff account why it cannot', async () => {
-    const { user } = await openSettings({ role: 'staff' });
+    await openSettings({ role: 'staff' });
 
-    await pressButton(user, /^Delete account/);
-    await pressButton(user, 'Delete');
+    await pressButton(/^Delete account/);
+    await pressButton('Delete');
 
     expect(await screen.findByText(/Yours is the only staff account/)).toBeOnTheScreen();
   });
 
   it('stays signed in when there is no connection', async () => {
-    const { user, device, setDeviceState } = await openSettings();
+    const { device, setDeviceState } = await openSettings();
     await setDeviceState({ isOnline: false });
 
-    await pressButton(user, /^Delete account/);
-    await pressButton(user, 'Delete');
+    await pressButton(/^Delete account/);
+    await pressButton('Delete');
 
     expect(await screen.findAllByText(/We can't reach Respruce/)).not.toHaveLength(0);
     expect(await device.secureStore.getItem('sessionToken')).not.toBeNull();

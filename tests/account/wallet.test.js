@@ -4,7 +4,7 @@ import path from 'node:path';
 import { createPassEnvironment } from '../../server/dev/passCertificate';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
-import { pressButton } from './accountActions';
+import { pressButton } from '../support/userActions';
 
 const environment = createPassEnvironment();
 const server = setUpTestServer(environment);
@@ -15,9 +15,9 @@ afterAll(() => rmSync(path.dirname(environment.PASS_CERTIFICATE_FILE), { recursi
 describe('Add to wallet', () => {
   it('opens a link that serves the pass without a session token', async () => {
     const session = await server.call('createSignedInUser');
-    const { user, device } = await renderApp(server, { session, path: 'badge' });
+    const { device } = await renderApp(server, { session, path: 'badge' });
 
-    await pressButton(user, 'Add to wallet');
+    await pressButton('Add to wallet');
 
     await waitFor(() => expect(device.linking.openedUrls).toHaveLength(1));
     const [url] = device.linking.openedUrls;

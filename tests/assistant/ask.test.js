@@ -1,28 +1,29 @@
 import { act, screen } from '@testing-library/react-native';
+import { askAssistant } from '../../services/api/assistant';
 import { endSession } from '../../services/session';
+import { createDeferred } from '../support/createDeferred';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { fillField, pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
 async function openChat(options) {
   const app = await renderApp(server, { path: 'ask', ...options });
   await screen.findByText('How can we help?');
-  return {
-    ...app,
-    pressButton: (name) => app.user.press(screen.getByRole('button', { name })),
-    async sendQuestion(question) {
-      await app.user.paste(screen.getByLabelText('Your question'), question);
-      await app.user.press(screen.getByRole('button', { name: 'Send' }));
-    },
-  };
+  return app;
+}
+
+async function sendQuestion(question) {
+  await fillField('Your question', question);
+  await pressButton('Send');
 }
 
 async function openAnsweredChat(options) {
-  const chat = await openChat(options);
-  await chat.sendQuestion('Is it free?');
+  const app = await openChat(options);
+  await sendQuestion('Is it free?');
   await screen.findByText('19 questions left today');
-  return chat;
+  return app;
 }
 
 function findAssistantRequest(device) {
@@ -30,17 +31,15 @@ function findAssistantRequest(device) {
 }
 
 async function exhaustQuota(device) {
-  const { headers, data } = findAssistantRequest(device);
-  const { post } = require('axios/dist/node/axios.cjs');
-  const config = { adapter: 'http', headers: { 'X-Device-Id': headers['X-Device-Id'] } };
+  const deviceId = findAssistantRequest(device).headers['X-Device-Id'];
   await Promise.all(
-    Array.from({ length: 19 }, () => post(`${server.url}/assistant`, JSON.parse(data), config)),
+    Array.from({ length: 19 }, () => askAssistant({ question: 'Is it free?', deviceId })),
   );
 }
 
 describe('Ask', () => {
   it('opens the screen for the topic of a suggested question', async () => {
-    const { pressButton } = await openChat();
+    await openChat();
     await pressButton('What can I donate?');
     await screen.findByText(/Our list includes laptops/);
 
@@ -51,7 +50,7 @@ describe('Ask', () => {
 
   it('shows a card for the site in an answer', async () => {
     await server.call('createLocation');
-    const { sendQuestion } = await openChat();
+    await openChat();
 
     await sendQuestion('Where is the nearest site?');
 
@@ -59,7 +58,7 @@ describe('Ask', () => {
   });
 
   it('sends no token, personal data or exact position', async () => {
-    const { sendQuestion, device } = await openChat({
+    const { device } = await openChat({
       session: await server.call('createSignedInUser'),
     });
 
@@ -85,7 +84,7 @@ describe('Ask', () => {
   });
 
   it('clears the chat but not the count', async () => {
-    const { pressButton } = await openAnsweredChat();
+    await openAnsweredChat();
 
     await pressButton('Clear chat');
     await pressButton('Clear');
@@ -105,28 +104,26 @@ describe('Ask', () => {
   });
 
   it('discards an answer that arrives after sign-out', async () => {
-    const { sendQuestion, setDeviceState } = await openChat({
+    const { setDeviceState } = await openChat({
       session: await server.call('createSignedInUser'),
     });
-    let resumeRequests;
-    const pause = new Promise((resolve) => {
-      resumeRequests = resolve;
-    });
+    const requestRelease = createDeferred();
     await setDeviceState({
-      interceptRequest: (config, sendRequest) => pause.then(() => sendRequest(config)),
+      interceptRequest: (config, sendRequest) =>
+        requestRelease.promise.then(() => sendRequest(config)),
     });
     await sendQuestion('Is it free?');
     await screen.findByLabelText('Finding an answer');
 
     await act(() => endSession('signed_out'));
-    resumeRequests();
+    requestRelease.resolve();
 
     await screen.findByText('19 questions left today');
     expect(screen.getByText('How can we help?')).toBeOnTheScreen();
   });
 
   it('links to Accepted items when the request fails', async () => {
-    const { sendQuestion, pressButton } = await openChat({ deviceState: { isOnline: false } });
+    await openChat({ deviceState: { isOnline: false } });
     await sendQuestion('Is it free?');
     await screen.findByText(/We can't reach Respruce/);
 
@@ -136,7 +133,7 @@ describe('Ask', () => {
   });
 
   it('answers a failed question on Retry without repeating it', async () => {
-    const { sendQuestion, pressButton, setDeviceState } = await openChat({
+    const { setDeviceState } = await openChat({
       deviceState: { isOnline: false },
     });
     await sendQuestion('Is it free?');
@@ -150,7 +147,7 @@ describe('Ask', () => {
   });
 
   it('shows "Assistant unavailable" with no Retry after a 429', async () => {
-    const { sendQuestion, device } = await openAnsweredChat();
+    const { device } = await openAnsweredChat();
     await exhaustQuota(device);
 
     await sendQuestion('Is my data wiped?');

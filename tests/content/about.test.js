@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -16,9 +17,9 @@ describe('About', () => {
 
   it('dials the phone number without its extension', async () => {
     await server.call('completeOrganization', { phone: '(207) 555-0100 ext. 2' });
-    const { user, device } = await renderApp(server, { path: 'about' });
+    const { device } = await renderApp(server, { path: 'about' });
 
-    await user.press(await screen.findByRole('button', { name: /^Call/ }));
+    await pressButton(/^Call/);
 
     expect(device.linking.openedUrls).toEqual(['tel:2075550100']);
   });

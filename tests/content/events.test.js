@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { syncEventReminders } from '../../services/eventReminders';
-import { queryClient } from '../../services/queryCache';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
+import { waitForIdleQueries } from '../support/waitForIdleQueries';
 
 const server = setUpTestServer();
 const BANGOR_EVENT = {
@@ -31,7 +32,7 @@ async function pressRemind(deviceState) {
 async function setReminder() {
   const app = await pressRemind();
   await screen.findByRole('switch', { checked: true });
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitForIdleQueries();
   return app;
 }
 
@@ -64,10 +65,10 @@ describe('the event list', () => {
     expect(await screen.findByText('Sat, Apr 17 · 9 AM – 1 PM')).toBeOnTheScreen();
   });
 
-  it('hands Directions to the maps app', async () => {
-    const { user, device } = await renderApp(server, { path: 'events' });
+  it('opens Directions in the maps app', async () => {
+    const { device } = await renderApp(server, { path: 'events' });
 
-    await user.press(await screen.findByRole('button', { name: /^Directions/ }));
+    await pressButton(/^Directions/);
 
     expect(device.linking.openedUrls).toEqual([expect.stringContaining('43.6615,-70.2623')]);
   });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 const SIGN_IN_EXPLANATION = 'This video needs a sign-in';
@@ -8,7 +9,7 @@ const SIGN_IN_EXPLANATION = 'This video needs a sign-in';
 async function openVideo(videoScenario) {
   await server.call('createVideo', { videoId: 'boombox1985' });
   const app = await renderApp(server, { path: 'fun-finds', deviceState: { videoScenario } });
-  await app.user.press(await screen.findByRole('button', { name: /A boombox/ }));
+  await pressButton(/A boombox/);
   return app;
 }
 
@@ -21,10 +22,10 @@ describe('a Fun Finds video', () => {
   });
 
   it('explains a required sign-in and opens in the video app (acceptance check 11)', async () => {
-    const { user, device } = await openVideo('restricted');
+    const { device } = await openVideo('restricted');
     await screen.findByText(SIGN_IN_EXPLANATION);
 
-    await user.press(screen.getByRole('button', { name: 'Open in video app' }));
+    await pressButton('Open in video app');
 
     expect(device.linking.openedUrls).toEqual(['https://www.youtube.com/watch?v=boombox1985']);
   });

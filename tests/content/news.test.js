@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '../../services/queryCache';
 import { renderApp, TABLET_WINDOW } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -29,12 +30,12 @@ describe('the news list', () => {
 
   it('opens a cached story with no connection', async () => {
     await server.call('createNewsPost');
-    const { user, setDeviceState, restartApp } = await renderApp(server, { path: 'news' });
+    const { setDeviceState, restartApp } = await renderApp(server, { path: 'news' });
     await screen.findByText('Laptops reach Machias');
     await setDeviceState({ isOnline: false });
     await restartApp('news');
 
-    await user.press(await screen.findByRole('button', { name: /Laptops reach Machias/ }));
+    await pressButton(/Laptops reach Machias/);
 
     expect(await screen.findByText('120 laptops')).toBeOnTheScreen();
   });
@@ -46,9 +47,9 @@ describe('the news list', () => {
       body: 'Calm seas.',
       publishedAt: '2020-01-01T12:00:00Z',
     });
-    const { user } = await renderApp(server, { path: 'news', window: TABLET_WINDOW });
+    await renderApp(server, { path: 'news', window: TABLET_WINDOW });
 
-    await user.press(await screen.findByRole('button', { name: /By ferry/ }));
+    await pressButton(/By ferry/);
 
     expect(screen.getByText('Calm seas.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Laptops reach Machias/ })).toBeOnTheScreen();
@@ -58,17 +59,17 @@ describe('the news list', () => {
 describe('a story', () => {
   it('opens from Home', async () => {
     await server.call('createNewsPost');
-    const { user } = await renderApp(server);
+    await renderApp(server);
 
-    await user.press(await screen.findByRole('button', { name: /Laptops reach Machias/ }));
+    await pressButton(/Laptops reach Machias/);
 
     expect(await screen.findByText('120 laptops')).toBeOnTheScreen();
   });
 
   it('shares its title and web page', async () => {
-    const { user, device, post } = await openPost();
+    const { device, post } = await openPost();
 
-    await user.press(screen.getByRole('button', { name: 'Share' }));
+    await pressButton('Share');
 
     expect(device.sharing.sharedItems).toEqual([
       { title: post.title, message: `${post.title}\n${server.url}/news/${post.id}/page` },

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { queryClient } from '../../services/queryCache';
 import { renderApp, TABLET_WINDOW } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 let issue;
@@ -16,7 +17,7 @@ function findButton(name) {
 
 async function startSaving(deviceState) {
   const app = await renderApp(server, { path: 'newsletters', deviceState });
-  await app.user.press(await findButton('Save The repair issue'));
+  await pressButton('Save The repair issue');
   return app;
 }
 
@@ -60,7 +61,7 @@ describe('browsing newsletters', () => {
     await screen.findByText("We couldn't open this issue");
     await setDeviceState({ isOnline: true });
 
-    await user.press(await findButton('Retry'));
+    await pressButton('Retry');
 
     expect(await screen.findByText('Page 1 of 2')).toBeOnTheScreen();
   });
@@ -68,11 +69,11 @@ describe('browsing newsletters', () => {
 
 describe('a saved issue', () => {
   it('opens in airplane mode after a cold start (acceptance check 10)', async () => {
-    const { user, setDeviceState, restartApp } = await saveIssue();
+    const { setDeviceState, restartApp } = await saveIssue();
     await setDeviceState({ isOnline: false });
     await restartApp('newsletters');
 
-    await user.press(await findButton(/^Read The repair issue/));
+    await pressButton(/^Read The repair issue/);
 
     expect(await screen.findByText('Page 1 of 2')).toBeOnTheScreen();
   });
@@ -90,7 +91,7 @@ describe('a saved issue', () => {
   it('has its file deleted by Remove', async () => {
     const { user, device } = await saveIssue();
 
-    await user.press(await findButton('Remove The repair issue'));
+    await pressButton('Remove The repair issue');
     await user.press(screen.getByLabelText('Remove'));
 
     await findButton('Save The repair issue');
@@ -99,23 +100,23 @@ describe('a saved issue', () => {
   });
 
   it('can be read online when its file is missing', async () => {
-    const { user, device } = await saveIssue();
+    const { device } = await saveIssue();
     await device.files.remove(`newsletter-${issue.id}.pdf`);
-    await user.press(await findButton(/^Read The repair issue/));
+    await pressButton(/^Read The repair issue/);
 
-    await user.press(await findButton('Read online'));
+    await pressButton('Read online');
 
     expect(await screen.findByText('Page 1 of 2')).toBeOnTheScreen();
   });
 
   it('can be updated after staff replace its PDF', async () => {
-    const { user, restartApp } = await saveIssue();
+    const { restartApp } = await saveIssue();
     await server.call('deleteRows', 'newsletters');
     await server.call('createNewsletter', { id: issue.id, pageCount: 5 });
     await restartApp(`newsletters/${issue.id}`);
     await screen.findByText('Page 1 of 2');
 
-    await user.press(await findButton('Update The repair issue'));
+    await pressButton('Update The repair issue');
 
     expect(await screen.findByText('Page 1 of 5')).toBeOnTheScreen();
   });
@@ -132,9 +133,9 @@ describe('an interrupted download', () => {
   });
 
   it('is neither reported nor saved after Cancel', async () => {
-    const { user } = await saveHalfOfIssue();
+    await saveHalfOfIssue();
 
-    await user.press(await findButton('Cancel The repair issue'));
+    await pressButton('Cancel The repair issue');
 
     expect(await findButton('Save The repair issue')).toBeOnTheScreen();
     expect(screen.queryByText(/We couldn't save this issue/)).not.toBeOnTheScreen();

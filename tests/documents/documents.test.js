@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pickDate } from '../support/pickDate';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton, pressRadio } from '../support/userActions';
 
 const server = setUpTestServer();
 let session;
@@ -12,8 +13,8 @@ beforeEach(async () => {
   session = await server.call('createSignedInUser');
 });
 
-async function shareDocument({ user, device }, buttonName) {
-  await user.press(await screen.findByRole('button', { name: buttonName }));
+async function shareDocument({ device }, buttonName) {
+  await pressButton(buttonName);
   await waitFor(() => expect(device.sharing.sharedItems).toHaveLength(1));
   return device.sharing.sharedItems[0].fileName;
 }
@@ -34,7 +35,7 @@ describe('Hours letter', () => {
 
   it('shares a letter for the chosen period', async () => {
     const app = await openLetter();
-    await app.user.press(screen.getByRole('radio', { name: 'Last month' }));
+    await pressRadio('Last month');
     await screen.findByText('1 shift in your letter');
 
     await shareDocument(app, 'Get PDF letter');
@@ -55,10 +56,10 @@ describe('Hours letter', () => {
   });
 
   it('disables the download when the picked dates hold no shift', async () => {
-    const { user } = await openLetter();
+    await openLetter();
 
-    await user.press(screen.getByRole('button', { name: /From/ }));
-    await pickDate(user, '2027-01-06');
+    await pressButton(/From/);
+    await pickDate('2027-01-06');
 
     expect(await screen.findByText(/no confirmed shifts/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Get PDF letter' })).toBeDisabled();

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { loseRequest } from '../support/interceptors';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { fillField, pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -12,26 +14,26 @@ async function openAcceptedItems() {
 
 describe('Accepted items', () => {
   it('narrows the list to the category of a brand', async () => {
-    const { user } = await openAcceptedItems();
+    await openAcceptedItems();
 
-    await user.paste(screen.getByLabelText('Search accepted items'), 'Xbox');
+    await fillField('Search accepted items', 'Xbox');
 
     expect(screen.getByText('Game consoles')).toBeOnTheScreen();
     expect(screen.queryByText('Laptops')).not.toBeOnTheScreen();
   });
 
   it('says that an unknown item is not on the list', async () => {
-    const { user } = await openAcceptedItems();
+    await openAcceptedItems();
 
-    await user.paste(screen.getByLabelText('Search accepted items'), 'mattress');
+    await fillField('Search accepted items', 'mattress');
 
     expect(screen.getByText('Not on our list')).toBeOnTheScreen();
   });
 
   it("shows a category's note when its row is pressed", async () => {
-    const { user } = await openAcceptedItems();
+    await openAcceptedItems();
 
-    await user.press(screen.getByRole('button', { name: /Batteries/ }));
+    await pressButton(/Batteries/);
 
     expect(screen.getByText(/Tape the contacts/)).toBeOnTheScreen();
   });
@@ -49,15 +51,14 @@ describe('Accepted items', () => {
   });
 
   it('loads the list on Retry after a failure with no cache', async () => {
-    const interceptRequest = () => Promise.reject(new Error('timeout of 10000ms exceeded'));
-    const { user, setDeviceState } = await renderApp(server, {
+    const { setDeviceState } = await renderApp(server, {
       path: 'accepted-items',
-      deviceState: { interceptRequest },
+      deviceState: { interceptRequest: loseRequest },
     });
     await screen.findByText("We couldn't load this");
     await setDeviceState({ interceptRequest: null });
 
-    await user.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText('Laptops')).toBeOnTheScreen();
   });

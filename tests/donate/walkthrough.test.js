@@ -2,14 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
 describe('Walkthrough', () => {
   it('shows on a fresh install and not after a relaunch (acceptance check 1)', async () => {
-    const { user, restartApp } = await renderApp(server, { onboardingDone: false });
+    const { restartApp } = await renderApp(server, { onboardingDone: false });
     expect(await screen.findByText('Old tech, new start')).toBeOnTheScreen();
-    await user.press(screen.getByRole('button', { name: 'Skip' }));
+    await pressButton('Skip');
 
     await restartApp();
 
@@ -18,13 +19,13 @@ describe('Walkthrough', () => {
   });
 
   it('leads to Home from Done on the third card', async () => {
-    const { user } = await renderApp(server, { onboardingDone: false });
+    await renderApp(server, { onboardingDone: false });
     const contentOffset = { x: 2 * Dimensions.get('window').width };
     fireEvent.scroll(await screen.findByLabelText('Walkthrough'), {
       nativeEvent: { contentOffset },
     });
 
-    await user.press(screen.getByRole('button', { name: 'Done' }));
+    await pressButton('Done');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
   });

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { loseResponse } from '../support/interceptors';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { fillField } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -14,21 +16,16 @@ async function openForm() {
 
 async function openFilledForm(quantity = '8') {
   const app = await openForm();
-  await app.user.paste(screen.getByLabelText('Organization'), 'Alder Library');
+  await fillField('Organization', 'Alder Library');
   await app.user.press(screen.getByText('Tablets'));
-  await app.user.paste(screen.getByLabelText('Quantity'), quantity);
-  await app.user.paste(screen.getByLabelText('Purpose'), 'A lending shelf');
+  await fillField('Quantity', quantity);
+  await fillField('Purpose', 'A lending shelf');
   return app;
 }
 
 async function submitWithLostResponse() {
   const app = await openFilledForm();
-  await app.setDeviceState({
-    async interceptRequest(config, sendRequest) {
-      await sendRequest(config);
-      throw new Error('timeout');
-    },
-  });
+  await app.setDeviceState({ interceptRequest: loseResponse });
   await app.submitForm();
   await screen.findByText(/We can't reach Respruce/);
   await app.setDeviceState({ interceptRequest: null });
@@ -49,7 +46,7 @@ describe('New equipment request', () => {
   it('sends an item type that the member types', async () => {
     const { user, submitForm } = await openFilledForm();
     await user.press(screen.getByText('Something else'));
-    await user.paste(screen.getByLabelText('Kind of equipment'), 'Projectors');
+    await fillField('Kind of equipment', 'Projectors');
 
     await submitForm();
 

@@ -5,6 +5,7 @@ import { buildPosition, WAREHOUSE_POSITION } from '../../dev/fakeGeolocation';
 import { buildWeeklyHours } from '../../server/test/support/hours';
 import { renderApp, TABLET_WINDOW } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { fillField, pressButton, pressRadio } from '../support/userActions';
 
 const server = setUpTestServer();
 const THANKSGIVING_SCHEDULE = {
@@ -83,10 +84,10 @@ describe('Nearest', () => {
   it('selects the farther site when only that one is open (acceptance check 3)', async () => {
     await server.setTime('2027-11-25T10:00:00-05:00');
     await createTwoSites(THANKSGIVING_SCHEDULE);
-    const { user } = await openDropOff();
+    await openDropOff();
     await screen.findByLabelText('Map centered on Near Depot');
 
-    await user.press(screen.getByRole('button', { name: 'Nearest' }));
+    await pressButton('Nearest');
 
     expect(await screen.findByLabelText('Map centered on Far Café')).toBeOnTheScreen();
     expect(screen.getByText('Far Café')).toBeOnTheScreen();
@@ -94,9 +95,9 @@ describe('Nearest', () => {
 
   it('asks for location permission when it has not been asked', async () => {
     await createTwoSites();
-    const { user } = await openDropOff({ deviceState: { locationPermission: 'undetermined' } });
+    await openDropOff({ deviceState: { locationPermission: 'undetermined' } });
 
-    await user.press(screen.getByRole('button', { name: 'Nearest' }));
+    await pressButton('Nearest');
 
     expect(await screen.findByLabelText('Map centered on Near Depot')).toBeOnTheScreen();
   });
@@ -137,9 +138,9 @@ describe('map', () => {
 
   it("shows a site's card when its pin is pressed", async () => {
     await createTwoSites();
-    const { user } = await openDropOff();
+    await openDropOff();
 
-    await user.press(screen.getByRole('button', { name: 'Far Café, open' }));
+    await pressButton('Far Café, open');
 
     expect(await screen.findByText('31 mi')).toBeOnTheScreen();
   });
@@ -166,9 +167,9 @@ describe('map', () => {
 describe('search and filter', () => {
   it.each(['cafe', 'LEWISTON', '04240'])('finds a site by "%s"', async (searchText) => {
     await createTwoSites();
-    const { user } = await openDropOff({ deviceState: { locationPermission: 'denied' } });
+    await openDropOff({ deviceState: { locationPermission: 'denied' } });
 
-    await user.paste(screen.getByLabelText('Search sites'), searchText);
+    await fillField('Search sites', searchText);
 
     expect(screen.getByLabelText('Map centered on Far Café')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Near Depot/ })).not.toBeOnTheScreen();
@@ -178,9 +179,9 @@ describe('search and filter', () => {
     'offers the closest site to %s, which has none',
     async (searchText) => {
       await createTwoSites();
-      const { user } = await openDropOff();
+      await openDropOff();
 
-      await user.paste(screen.getByLabelText('Search sites'), searchText);
+      await fillField('Search sites', searchText);
 
       expect(await screen.findByLabelText('Map centered on Far Café')).toBeOnTheScreen();
     },
@@ -188,9 +189,9 @@ describe('search and filter', () => {
 
   it('hides closed sites under "Open now"', async () => {
     await createTwoSites({ donationHours: [] });
-    const { user } = await openDropOff();
+    await openDropOff();
 
-    await user.press(screen.getByRole('radio', { name: 'Open now' }));
+    await pressRadio('Open now');
 
     expect(screen.queryByRole('button', { name: /Near Depot/ })).not.toBeOnTheScreen();
     expect(screen.getByText('Far Café')).toBeOnTheScreen();

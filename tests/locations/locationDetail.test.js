@@ -3,6 +3,7 @@ import { buildPosition } from '../../dev/fakeGeolocation';
 import { buildWeeklyHours } from '../../server/test/support/hours';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 const SITE_POSITION = { lat: 43.6615, lng: -70.2623 };
@@ -46,10 +47,10 @@ describe('Location detail', () => {
     expect(await screen.findByText('Quick and kind.')).toBeOnTheScreen();
   });
 
-  it("hands the site's coordinates to the maps app", async () => {
-    const { user, device } = await openLocation();
+  it("passes the site's coordinates to the maps app", async () => {
+    const { device } = await openLocation();
 
-    await user.press(screen.getByRole('button', { name: 'Directions' }));
+    await pressButton('Directions');
 
     expect(device.linking.openedUrls).toEqual([expect.stringContaining('=43.6615,-70.2623')]);
   });

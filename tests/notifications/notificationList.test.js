@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -60,10 +61,10 @@ describe('Notifications', () => {
   });
 
   it('removes every New mark on "Mark all as read"', async () => {
-    const { user } = await openNotifications(['First', 'Second']);
+    await openNotifications(['First', 'Second']);
     await screen.findAllByText('New');
 
-    await user.press(await screen.findByRole('button', { name: 'Mark all as read' }));
+    await pressButton('Mark all as read');
 
     await waitFor(() => expect(screen.queryAllByText('New').length).toBe(0));
   });

@@ -1,6 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { queryClient } from '../../services/queryCache';
 import { endSession } from '../../services/session';
+import { interceptUrl, loseRequest } from '../support/interceptors';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
@@ -71,10 +72,7 @@ describe('delivery', () => {
 
   it('keeps one alert when the first acknowledgement is lost', async () => {
     const { device, addNotification, setDeviceState } = await launchRegisteredApp({
-      interceptRequest: (config, sendRequest) =>
-        config.url === '/notifications/delivered'
-          ? Promise.reject(new Error('timeout'))
-          : sendRequest(config),
+      interceptRequest: interceptUrl('/notifications/delivered', loseRequest),
     });
     await addNotification();
     await expect(device.backgroundTask.run()).rejects.toThrow('timeout');

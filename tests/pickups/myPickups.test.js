@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
-import { NOW, pressButton } from './pickupSteps';
+import { pressButton } from '../support/userActions';
+import { NOW } from './pickupSteps';
 
 const server = setUpTestServer();
 const SCHEDULED = { status: 'scheduled', scheduledDate: '2027-01-12' };
@@ -31,10 +32,10 @@ async function openListWithPickup() {
 
 describe('My pickups', () => {
   it('offers a request when the list is empty', async () => {
-    const app = await renderApp(server, { path: 'pickups' });
+    await renderApp(server, { path: 'pickups' });
     await screen.findByText('Nothing yet');
 
-    await pressButton(app, 'Request a pickup');
+    await pressButton('Request a pickup');
 
     expect(await screen.findByLabelText('Step 1 of 3: Items')).toBeOnTheScreen();
   });
@@ -44,19 +45,19 @@ describe('My pickups', () => {
     await app.setDeviceState({ isOnline: false });
     await app.restartApp('pickups');
 
-    await pressButton(app, /Twelve office desktops/);
+    await pressButton(/Twelve office desktops/);
 
     expect(await screen.findByText(/\(207\) 555-0142/)).toBeOnTheScreen();
     expect(await screen.findByText('Offline')).toBeOnTheScreen();
   });
 
   it('shows in the list a status that the detail screen fetched', async () => {
-    const app = await openListWithPickup();
+    await openListWithPickup();
     await server.call('updateRows', 'pickups', {}, SCHEDULED);
-    await pressButton(app, /Twelve office desktops/);
+    await pressButton(/Twelve office desktops/);
     await screen.findByText('Date confirmed');
 
-    await pressButton(app, 'Back');
+    await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: /Scheduled/ })).toBeOnTheScreen();
   });
@@ -78,9 +79,9 @@ describe('the pickup screen', () => {
   it('opens the receipt of a completed pickup', async () => {
     await server.call('completeOrganization');
     const receipt = await server.call('createReceipt', { owner: { userId: session.user.id } });
-    const app = await openPickup({ ...COMPLETED, receiptId: receipt.id });
+    await openPickup({ ...COMPLETED, receiptId: receipt.id });
 
-    await pressButton(app, 'View receipt');
+    await pressButton('View receipt');
 
     expect(await screen.findByText(/ThinkPad T480/)).toBeOnTheScreen();
   });

@@ -1,15 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { endSession } from '../../services/session';
+import { createDeferred } from '../support/createDeferred';
+import { interceptUrl, loseRequest, loseResponse } from '../support/interceptors';
 import { setUpTestServer } from '../support/testServer';
+import { fillField, pressButton } from '../support/userActions';
 import {
   addGalleryPhotos,
-  fillField,
   NOW,
   openItemsStep,
   openReviewStep,
   openWhereStep,
-  pressButton,
-  sendRequest,
+  submitPickup,
 } from './pickupSteps';
 
 const server = setUpTestServer();
@@ -22,26 +23,20 @@ function listUploads({ device }) {
 
 async function submitWithSecondUpload(app, handleUpload) {
   await app.setDeviceState({
-    interceptRequest: (config, forwardRequest) =>
-      config === listUploads(app)[1] ? handleUpload(config) : forwardRequest(config),
+    interceptRequest: (config, sendRequest) =>
+      config === listUploads(app)[1] ? handleUpload(config) : sendRequest(config),
   });
-  await pressButton(app, 'Send request');
+  await pressButton('Send request');
 }
 
 async function submitWithFailedUpload(app) {
-  await submitWithSecondUpload(app, () => Promise.reject(new Error('Network Error')));
+  await submitWithSecondUpload(app, loseRequest);
   await screen.findByText(/Your request is saved on this device/);
 }
 
 async function submitWithLostResponse(app) {
-  await app.setDeviceState({
-    async interceptRequest(config, forwardRequest) {
-      const response = await forwardRequest(config);
-      if (config.url === '/pickups') throw new Error('Network Error');
-      return response;
-    },
-  });
-  await pressButton(app, 'Send request');
+  await app.setDeviceState({ interceptRequest: interceptUrl('/pickups', loseResponse) });
+  await pressButton('Send request');
   await screen.findByText(/can't reach Respruce/);
   await app.setDeviceState({ interceptRequest: null });
 }
@@ -49,21 +44,24 @@ async function submitWithLostResponse(app) {
 describe('sending a pickup', () => {
   it("shows each photo's progress", async () => {
     const app = await openReviewStep(server);
+    const uploadTimeout = createDeferred();
 
-    await submitWithSecondUpload(
-      app,
-      (config) => new Promise(() => config.onUploadProgress({ progress: 0.4 })),
-    );
+    await submitWithSecondUpload(app, (config) => {
+      config.onUploadProgress({ progress: 0.4 });
+      return uploadTimeout.promise.then(loseRequest);
+    });
 
     expect(await screen.findByText('40%')).toBeOnTheScreen();
     expect(screen.getByLabelText('Photo 1 sent')).toBeOnTheScreen();
+    // A mutation that never settles keeps a timer running, and the Jest worker with it.
+    uploadTimeout.resolve();
   });
 
   it('uploads only the failed photo again on Retry', async () => {
     const app = await openReviewStep(server);
     await submitWithFailedUpload(app);
 
-    await sendRequest(server, app, 'Retry photo 2');
+    await submitPickup(server, 'Retry photo 2');
 
     const [firstUrl, secondUrl, ...retriedUrls] = listUploads(app).map(({ url }) => url);
     expect(firstUrl).not.toBe(secondUrl);
@@ -74,8 +72,8 @@ describe('sending a pickup', () => {
     const app = await openReviewStep(server);
     await submitWithFailedUpload(app);
 
-    await pressButton(app, 'Remove photo 2');
-    const [{ id: pickupId }] = await sendRequest(server, app);
+    await pressButton('Remove photo 2');
+    const [{ id: pickupId }] = await submitPickup(server);
 
     expect(await server.call('selectRows', 'photos', { pickupId })).toHaveLength(1);
   });
@@ -84,7 +82,7 @@ describe('sending a pickup', () => {
     const app = await openReviewStep(server);
     jest.spyOn(app.device.photos, 'readBytes').mockResolvedValue(new ArrayBuffer(16));
 
-    await pressButton(app, 'Send request');
+    await pressButton('Send request');
 
     expect(await screen.findByText(/couldn't read one photo/)).toBeOnTheScreen();
   });
@@ -93,10 +91,10 @@ describe('sending a pickup', () => {
     const app = await openReviewStep(server);
     await submitWithFailedUpload(app);
     await server.call('deleteRows', 'photos');
-    await pressButton(app, 'Send request');
+    await pressButton('Send request');
     await screen.findByText(/need to be sent again/);
 
-    expect(await sendRequest(server, app)).toHaveLength(1);
+    expect(await submitPickup(server)).toHaveLength(1);
   });
 
   it('creates one pickup when the response is lost and the app restarts', async () => {
@@ -105,15 +103,15 @@ describe('sending a pickup', () => {
 
     await app.restartApp('request-pickup');
 
-    expect(await sendRequest(server, app)).toHaveLength(1);
+    expect(await submitPickup(server)).toHaveLength(1);
   });
 
   it('says that a draft edited after a lost response is already stored', async () => {
     const app = await openReviewStep(server);
     await submitWithLostResponse(app);
 
-    await pressButton(app, 'Remove photo 2');
-    await pressButton(app, 'Send request');
+    await pressButton('Remove photo 2');
+    await pressButton('Send request');
 
     expect(await screen.findByText(/We already have this request/)).toBeOnTheScreen();
   });
@@ -126,7 +124,7 @@ describe('the pickup draft', () => {
 
     await app.restartApp('request-pickup');
 
-    expect(await sendRequest(server, app)).toMatchObject([
+    expect(await submitPickup(server)).toMatchObject([
       {
         description: 'Eight desktops',
         address: '100 Middle St Ste 210, Portland ME',
@@ -137,10 +135,10 @@ describe('the pickup draft', () => {
 
   it('keeps a half-typed field across a restart', async () => {
     const app = await openWhereStep(server);
-    await fillField(app, 'Contact phone', '207 55');
+    await fillField('Contact phone', '207 55');
 
     await app.restartApp('pickups');
-    await pressButton(app, 'Finish it');
+    await pressButton('Finish it');
 
     expect(await screen.findByLabelText('Contact phone')).toHaveDisplayValue('207 55');
   });
@@ -150,7 +148,7 @@ describe('the pickup draft', () => {
     await server.setTime('2027-01-09T08:00:00-05:00');
     await app.restartApp('request-pickup');
 
-    await pressButton(app, 'Send request');
+    await pressButton('Send request');
 
     expect(await screen.findByText('Choose a date at least 2 days from today.')).toBeOnTheScreen();
   });
@@ -158,8 +156,8 @@ describe('the pickup draft', () => {
   it('is empty after Discard', async () => {
     const app = await openReviewStep(server);
 
-    await pressButton(app, 'Discard draft');
-    await pressButton(app, 'Discard');
+    await pressButton('Discard draft');
+    await pressButton('Discard');
 
     expect(await screen.findByLabelText('What are you donating?')).toHaveDisplayValue('');
     expect(await app.device.photos.listFileNames()).toEqual([]);
@@ -176,7 +174,7 @@ describe('the pickup draft', () => {
 
   it('is empty once it is sent', async () => {
     const app = await openReviewStep(server);
-    await sendRequest(server, app);
+    await submitPickup(server);
 
     await app.restartApp('request-pickup');
 
@@ -186,7 +184,7 @@ describe('the pickup draft', () => {
   it('leaves no photo files once it is sent', async () => {
     const app = await openReviewStep(server);
 
-    await sendRequest(server, app);
+    await submitPickup(server);
 
     expect(await app.device.photos.listFileNames()).toEqual([]);
   });
@@ -194,7 +192,7 @@ describe('the pickup draft', () => {
   it('keeps only its own photo files at launch', async () => {
     const app = await openItemsStep(server);
     const { photos } = app.device;
-    await addGalleryPhotos(app);
+    await addGalleryPhotos();
     const draftFileNames = await photos.listFileNames();
     await photos.pickFromCamera();
 

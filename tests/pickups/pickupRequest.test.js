@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { pickDate } from '../support/pickDate';
 import { setUpTestServer } from '../support/testServer';
+import { fillField, pressButton } from '../support/userActions';
 import {
   addGalleryPhotos,
-  fillField,
   fillWhereStep,
   NOW,
   openItemsStep,
   openReviewStep,
   openWhereStep,
-  pressButton,
-  sendRequest,
+  submitPickup,
 } from './pickupSteps';
 
 const server = setUpTestServer();
@@ -19,20 +18,20 @@ beforeEach(() => server.setTime(NOW));
 
 describe('Acceptance check 5: pickup without photos', () => {
   it('blocks a request with no photos and shows a message', async () => {
-    const app = await openItemsStep(server);
-    await fillField(app, 'What are you donating?', 'Eight desktops');
+    await openItemsStep(server);
+    await fillField('What are you donating?', 'Eight desktops');
 
-    await pressButton(app, 'Continue');
+    await pressButton('Continue');
 
     expect(await screen.findByText(/Add at least one photo/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Step 1 of 3: Items')).toBeOnTheScreen();
   });
 
   it('shows a request with 2 photos in My pickups as Submitted', async () => {
-    const app = await openReviewStep(server);
+    await openReviewStep(server);
 
-    const [{ id: pickupId }] = await sendRequest(server, app);
-    await pressButton(app, 'See my pickups');
+    const [{ id: pickupId }] = await submitPickup(server);
+    await pressButton('See my pickups');
 
     expect(await screen.findByText('Submitted')).toBeOnTheScreen();
     expect(screen.getByText('You asked for Sun, Jan 10')).toBeOnTheScreen();
@@ -42,36 +41,36 @@ describe('Acceptance check 5: pickup without photos', () => {
 
 describe('the items step', () => {
   it('adds a photo from the camera', async () => {
-    const app = await openItemsStep(server);
+    await openItemsStep(server);
 
-    await pressButton(app, 'Camera');
+    await pressButton('Camera');
 
     expect(await screen.findByText('1 of 6 added')).toBeOnTheScreen();
   });
 
   it('stops at six photos', async () => {
-    const app = await openItemsStep(server, { deviceState: { pickedPhotoCount: 4 } });
+    await openItemsStep(server, { deviceState: { pickedPhotoCount: 4 } });
 
-    await addGalleryPhotos(app);
-    await addGalleryPhotos(app);
+    await addGalleryPhotos();
+    await addGalleryPhotos();
 
     expect(await screen.findByText('6 of 6 added')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Gallery' })).not.toBeOnTheScreen();
   });
 
   it('explains a denied camera permission', async () => {
-    const app = await openItemsStep(server, { deviceState: { permissionPromptAnswer: 'denied' } });
+    await openItemsStep(server, { deviceState: { permissionPromptAnswer: 'denied' } });
 
-    await pressButton(app, 'Camera');
+    await pressButton('Camera');
 
     expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
   });
 
   it('says when a photo cannot be added', async () => {
     const deviceState = { photoPickError: new Error('the image could not be decoded') };
-    const app = await openItemsStep(server, { deviceState });
+    await openItemsStep(server, { deviceState });
 
-    await pressButton(app, 'Gallery');
+    await pressButton('Gallery');
 
     expect(await screen.findByText(/couldn't add that photo/)).toBeOnTheScreen();
   });
@@ -80,10 +79,10 @@ describe('the items step', () => {
 describe('the where step', () => {
   it('fills in the address from a street suggestion', async () => {
     await server.call('createAddressPoints');
-    const app = await openWhereStep(server);
+    await openWhereStep(server);
 
-    await fillField(app, 'Pickup address', '14 Juni');
-    await pressButton(app, /^14 Juniper Ledge Road/);
+    await fillField('Pickup address', '14 Juni');
+    await pressButton(/^14 Juniper Ledge Road/);
 
     expect(screen.getByLabelText('Pickup address')).toHaveDisplayValue(
       '14 Juniper Ledge Road, Portland, ME 04101',
@@ -91,9 +90,9 @@ describe('the where step', () => {
   });
 
   it('labels a completed town as a town match', async () => {
-    const app = await openWhereStep(server);
+    await openWhereStep(server);
 
-    await fillField(app, 'Pickup address', '3 Quill Rd, Cari');
+    await fillField('Pickup address', '3 Quill Rd, Cari');
 
     expect(await screen.findByText('Caribou, ME 04736 · Town match')).toBeOnTheScreen();
   });
@@ -104,29 +103,29 @@ describe('the where step', () => {
     ['Contact phone', '555-01', /10-digit phone number/],
     ['E-mail (optional)', 'alex@', /Enter an e-mail address like/],
   ])('refuses %s "%s"', async (label, text, expectedMessage) => {
-    const app = await openWhereStep(server);
-    await fillWhereStep(app);
-    await fillField(app, label, text);
+    await openWhereStep(server);
+    await fillWhereStep();
+    await fillField(label, text);
 
-    await pressButton(app, 'Review request');
+    await pressButton('Review request');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('takes a later date from the calendar', async () => {
-    const app = await openWhereStep(server);
+    await openWhereStep(server);
 
-    await pressButton(app, 'Calendar');
-    await pickDate(app.user, '2027-01-28');
+    await pressButton('Calendar');
+    await pickDate('2027-01-28');
 
     expect(screen.getByRole('radio', { name: 'Thursday, January 28, 2027' })).toBeChecked();
   });
 
-  it('goes on to the review without a connection', async () => {
-    const app = await openWhereStep(server, { deviceState: { isOnline: false } });
-    await fillWhereStep(app);
+  it('continues to the review without a connection', async () => {
+    await openWhereStep(server, { deviceState: { isOnline: false } });
+    await fillWhereStep();
 
-    await pressButton(app, 'Review request');
+    await pressButton('Review request');
 
     expect(await screen.findByLabelText('Step 3 of 3: Review')).toBeOnTheScreen();
   });
@@ -143,41 +142,41 @@ describe('the where step', () => {
 describe('the review step', () => {
   it('sends the request for a data destruction certificate', async () => {
     const app = await openReviewStep(server);
-    await pressButton(app, 'Edit items');
+    await pressButton('Edit items');
 
     await app.user.press(screen.getByRole('switch', { name: 'Data destruction certificate' }));
-    await pressButton(app, 'Continue');
-    await pressButton(app, 'Review request');
+    await pressButton('Continue');
+    await pressButton('Review request');
 
-    expect(await sendRequest(server, app)).toMatchObject([{ wantsCertificate: true }]);
+    expect(await submitPickup(server)).toMatchObject([{ wantsCertificate: true }]);
   });
 
   it("sends a signed-in donor's name and e-mail address", async () => {
     const session = await server.call('createSignedInUser');
-    const app = await openReviewStep(server, { session });
+    await openReviewStep(server, { session });
 
-    expect(await sendRequest(server, app)).toMatchObject([
+    expect(await submitPickup(server)).toMatchObject([
       { userId: session.user.id, donorName: session.user.displayName, email: session.user.email },
     ]);
   });
 
   it('returns to the items when every photo was removed', async () => {
-    const app = await openReviewStep(server, { deviceState: { pickedPhotoCount: 1 } });
-    await pressButton(app, 'Remove photo 1');
+    await openReviewStep(server, { deviceState: { pickedPhotoCount: 1 } });
+    await pressButton('Remove photo 1');
 
-    await pressButton(app, 'Send request');
+    await pressButton('Send request');
 
     expect(await screen.findByText(/Add at least one photo/)).toBeOnTheScreen();
   });
 
   it('returns to an address that the server refuses on submit', async () => {
     const app = await openWhereStep(server, { deviceState: { isOnline: false } });
-    await fillWhereStep(app, '1 Main St, Portland, OR');
-    await pressButton(app, 'Review request');
+    await fillWhereStep('1 Main St, Portland, OR');
+    await pressButton('Review request');
     await screen.findByLabelText('Step 3 of 3: Review');
     await app.setDeviceState({ isOnline: true });
 
-    await pressButton(app, 'Send request');
+    await pressButton('Send request');
 
     expect(await screen.findByText(/outside Maine/)).toBeOnTheScreen();
   });

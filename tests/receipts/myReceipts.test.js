@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -33,7 +34,7 @@ describe('My receipts', () => {
     const { user, device } = await openReceipts(['2026-06-01T12:00:00Z']);
     await user.press(screen.getByText('Westbrook warehouse'));
 
-    await user.press(await screen.findByRole('button', { name: 'Share PDF' }));
+    await pressButton('Share PDF');
 
     await waitFor(() =>
       expect(device.sharing.sharedItems).toMatchObject([

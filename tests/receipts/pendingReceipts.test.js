@@ -1,16 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 import { syncPendingReceipts } from '../../services/pendingReceipts';
 import { endSession, startSession } from '../../services/session';
+import { loseResponse } from '../support/interceptors';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 import { addItem, fillReceiptForm, openReceiptForm, submitReceiptForm } from './receiptFlow';
 
 const server = setUpTestServer();
 
 async function submitWithoutSignal(options, deviceState = { isOnline: false }) {
   const app = await openReceiptForm(server, options);
-  await fillReceiptForm(app.user);
+  await fillReceiptForm();
   await app.setDeviceState(deviceState);
-  await submitReceiptForm(app.user);
+  await submitReceiptForm();
   await screen.findByText('Waiting to send');
   return app;
 }
@@ -36,31 +38,24 @@ describe('a receipt submitted with no signal', () => {
   });
 
   it('is issued once when the first response is lost', async () => {
-    async function loseResponse(config, sendRequest) {
-      await sendRequest(config);
-      throw new Error('timeout of 10000ms exceeded');
-    }
-    const { user, setDeviceState } = await submitWithoutSignal(
-      {},
-      { interceptRequest: loseResponse },
-    );
+    const { setDeviceState } = await submitWithoutSignal({}, { interceptRequest: loseResponse });
     await setDeviceState({ interceptRequest: null });
 
-    await user.press(screen.getByRole('button', { name: 'Send now' }));
+    await pressButton('Send now');
 
     await screen.findByText('Sent');
     expect(await server.call('selectRows', 'receipts')).toHaveLength(1);
   });
 
   it("keeps waiting when a Wi-Fi portal's page comes back as a 200", async () => {
-    const answerWithPortal = async (config) => ({
+    const respondWithPortalPage = async (config) => ({
       status: 200,
       headers: {},
       data: '<html>Sign in to Wi-Fi</html>',
       config,
     });
 
-    await submitWithoutSignal({}, { interceptRequest: answerWithPortal });
+    await submitWithoutSignal({}, { interceptRequest: respondWithPortalPage });
 
     expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
   });
@@ -77,14 +72,14 @@ describe('a receipt submitted with no signal', () => {
   });
 
   it('can be corrected away from the site after its category is removed', async () => {
-    const { user, setDeviceState } = await submitWithoutSignal();
+    const { setDeviceState } = await submitWithoutSignal();
     await server.call('deleteRows', 'acceptedCategories', { name: 'Laptops' });
     await setDeviceState({ isOnline: true, position: null });
-    await user.press(await screen.findByRole('button', { name: 'Edit' }));
-    await user.press(await screen.findByRole('button', { name: 'Remove Laptops' }));
-    await addItem(user, 'Desktops', 'Tower');
+    await pressButton('Edit');
+    await pressButton('Remove Laptops');
+    await addItem('Desktops', 'Tower');
 
-    await submitReceiptForm(user);
+    await submitReceiptForm();
 
     expect(await screen.findByText('Sent')).toBeOnTheScreen();
   });

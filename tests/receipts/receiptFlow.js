@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { buildPosition } from '../../dev/fakeGeolocation';
 import { renderApp } from '../support/renderApp';
+import { fillField, pressButton } from '../support/userActions';
 
 /** Opens the receipt form 100 m from a new site. */
 export async function openReceiptForm(server, options) {
@@ -12,25 +13,24 @@ export async function openReceiptForm(server, options) {
     deviceState,
     ...options,
   });
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Get receipt' })).toBeEnabled());
-  await app.user.press(screen.getByRole('button', { name: 'Get receipt' }));
+  await pressButton('Get receipt');
   await screen.findByLabelText('Name');
   return { ...app, location };
 }
 
-export async function addItem(user, categoryName, description) {
-  await user.press(screen.getByRole('button', { name: /^Add (an|another) item/ }));
-  await user.paste(screen.getByLabelText('Search items'), categoryName);
-  await user.press(screen.getByText(categoryName));
-  await user.paste(screen.getByLabelText(`Description of ${categoryName}`), description);
+export async function addItem(categoryName, description) {
+  await pressButton(/^Add (an|another) item/);
+  await fillField('Search items', categoryName);
+  await userEvent.press(screen.getByText(categoryName));
+  await fillField(`Description of ${categoryName}`, description);
 }
 
-export async function fillReceiptForm(user) {
-  await user.paste(screen.getByLabelText('Name'), 'Linh Nguyễn');
-  await user.paste(screen.getByLabelText('E-mail'), 'linh@example.org');
-  await addItem(user, 'Laptops', 'ThinkPad T480');
+export async function fillReceiptForm() {
+  await fillField('Name', 'Linh Nguyễn');
+  await fillField('E-mail', 'linh@example.org');
+  await addItem('Laptops', 'ThinkPad T480');
 }
 
-export function submitReceiptForm(user) {
-  return user.press(screen.getByRole('button', { name: 'Send my receipt' }));
+export function submitReceiptForm() {
+  return pressButton('Send my receipt');
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPosition } from '../../dev/fakeGeolocation';
 import { setUpTestServer } from '../support/testServer';
+import { fillField, pressButton } from '../support/userActions';
 import { addItem, fillReceiptForm, openReceiptForm, submitReceiptForm } from './receiptFlow';
 
 const server = setUpTestServer();
@@ -8,12 +9,12 @@ const server = setUpTestServer();
 describe('Receipt form', () => {
   it('shows Sent and e-mails both lines of a receipt made at 100 m (acceptance check 4)', async () => {
     const { user } = await openReceiptForm(server);
-    await fillReceiptForm(user);
-    await addItem(user, 'Printers', 'Inkjet');
-    await user.press(screen.getByRole('button', { name: 'More Printers' }));
+    await fillReceiptForm();
+    await addItem('Printers', 'Inkjet');
+    await pressButton('More Printers');
     await user.press(screen.getAllByRole('radio', { name: 'Not working' })[1]);
 
-    await submitReceiptForm(user);
+    await submitReceiptForm();
 
     expect(await screen.findByText('Sent')).toBeOnTheScreen();
     const [message] = await server.call('getMessages');
@@ -25,9 +26,9 @@ describe('Receipt form', () => {
   });
 
   it('shows a message at each empty field', async () => {
-    const { user } = await openReceiptForm(server);
+    await openReceiptForm(server);
 
-    await submitReceiptForm(user);
+    await submitReceiptForm();
 
     expect(await screen.findByText('Enter the name to print on the receipt.')).toBeOnTheScreen();
     expect(screen.getByText('Enter an e-mail address like name@example.com.')).toBeOnTheScreen();
@@ -35,53 +36,53 @@ describe('Receipt form', () => {
   });
 
   it.each(['0', '100'])('refuses a quantity of %s', async (quantity) => {
-    const { user } = await openReceiptForm(server);
-    await fillReceiptForm(user);
-    await user.paste(screen.getByLabelText('Quantity of Laptops'), quantity);
+    await openReceiptForm(server);
+    await fillReceiptForm();
+    await fillField('Quantity of Laptops', quantity);
 
-    await submitReceiptForm(user);
+    await submitReceiptForm();
 
     expect(await screen.findByText('Enter a quantity from 1 to 99.')).toBeOnTheScreen();
   });
 
   it('keeps what was typed when the donor has left the site', async () => {
-    const { user, location, setDeviceState } = await openReceiptForm(server);
-    await fillReceiptForm(user);
+    const { location, setDeviceState } = await openReceiptForm(server);
+    await fillReceiptForm();
     await setDeviceState({ position: buildPosition(location, 1000) });
 
-    await submitReceiptForm(user);
+    await submitReceiptForm();
 
     expect(await screen.findByText(/You're 0.6 mi away/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('ThinkPad T480')).toBeOnTheScreen();
   });
 
   it('asks before a filled form is discarded', async () => {
-    const { user } = await openReceiptForm(server);
-    await fillReceiptForm(user);
+    await openReceiptForm(server);
+    await fillReceiptForm();
 
-    await user.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     expect(await screen.findByText('Discard this receipt?')).toBeOnTheScreen();
   });
 
   it('remembers the name and e-mail address after a restart', async () => {
-    const { user, restartApp } = await openReceiptForm(server);
-    await fillReceiptForm(user);
-    await submitReceiptForm(user);
+    const { restartApp } = await openReceiptForm(server);
+    await fillReceiptForm();
+    await submitReceiptForm();
     await screen.findByText('Sent');
     await restartApp();
 
-    await user.press(await screen.findByRole('button', { name: 'Get receipt' }));
+    await pressButton('Get receipt');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Linh Nguyễn');
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('linh@example.org');
   });
 
-  it('shows Retry while mail is down, and Sent after a retry', async () => {
+  it('sends one e-mail on Retry after a mail outage', async () => {
     await server.call('setMailAvailable', false);
     const { user } = await openReceiptForm(server);
-    await fillReceiptForm(user);
-    await submitReceiptForm(user);
+    await fillReceiptForm();
+    await submitReceiptForm();
     const retryButton = await screen.findByRole('button', { name: 'Retry' });
     await server.call('setMailAvailable', true);
 

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createFakeAppIcon } from '../../dev/fakeAppIcon';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton, pressRadio } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -13,10 +14,10 @@ async function openIconGrid(adapters) {
   return app;
 }
 
-async function chooseIcon(user, name) {
-  await user.press(screen.getByRole('radio', { name }));
+async function chooseIcon(name) {
+  await pressRadio(name);
   if (Platform.OS === 'android') {
-    await user.press(await screen.findByRole('button', { name: 'Change icon' }));
+    await pressButton('Change icon');
   }
 }
 
@@ -28,9 +29,9 @@ describe('acceptance check 12: app icon', () => {
   });
 
   it('changes the home-screen icon when the flag is chosen', async () => {
-    const { user, device } = await openIconGrid();
+    const { device } = await openIconGrid();
 
-    await chooseIcon(user, 'Maine flag');
+    await chooseIcon('Maine flag');
 
     expect(
       await screen.findByRole('radio', { name: 'Maine flag', checked: true }),
@@ -42,9 +43,9 @@ describe('acceptance check 12: app icon', () => {
 describe('App icon', () => {
   it('keeps the current icon selected when the system refuses the change', async () => {
     const setIcon = () => Promise.reject(new Error('alternate icons are not supported'));
-    const { user } = await openIconGrid({ appIcon: { ...createFakeAppIcon(), setIcon } });
+    await openIconGrid({ appIcon: { ...createFakeAppIcon(), setIcon } });
 
-    await chooseIcon(user, 'Moose');
+    await chooseIcon('Moose');
 
     expect(await screen.findByText(/couldn't change the icon/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Classic' })).toBeChecked();

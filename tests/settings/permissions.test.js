@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { SYSTEM_SETTINGS_URL } from '../../dev/fakeLinking';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -20,17 +21,17 @@ describe('Permissions', () => {
   });
 
   it('asks for a permission that has not been requested', async () => {
-    const { user } = await openPermissions();
+    await openPermissions();
 
-    await user.press(await screen.findByRole('button', { name: 'Allow notifications' }));
+    await pressButton('Allow notifications');
 
     expect(await screen.findByLabelText('Notifications: Allowed')).toBeOnTheScreen();
   });
 
   it('opens the system settings', async () => {
-    const { user, device } = await openPermissions();
+    const { device } = await openPermissions();
 
-    await user.press(await screen.findByRole('button', { name: 'Open system settings' }));
+    await pressButton('Open system settings');
 
     expect(device.linking.openedUrls).toEqual([SYSTEM_SETTINGS_URL]);
   });

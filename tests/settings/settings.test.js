@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { version } from '../../package.json';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressRadio } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -62,8 +63,8 @@ describe('notification preferences', () => {
 
 describe('Settings', () => {
   it('keeps the dark appearance after a restart', async () => {
-    const { user, restartApp } = await renderApp(server, { path: 'settings' });
-    await user.press(await screen.findByRole('radio', { name: 'Dark' }));
+    const { restartApp } = await renderApp(server, { path: 'settings' });
+    await pressRadio('Dark');
 
     await restartApp('settings');
 

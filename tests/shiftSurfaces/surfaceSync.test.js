@@ -9,6 +9,7 @@ import { publishShiftSurfaces } from '../../services/shiftSurfaces';
 import { buildClockIn, buildClockOut } from '../../utils/clockActions';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 import { CLOCK_IN, launchWithSurfaces, NOW } from './launchWithSurfaces';
 
 const server = setUpTestServer();
@@ -104,7 +105,7 @@ describe('shift surfaces', () => {
   it('end the shift and add its hours after Clock out on the time clock', async () => {
     const app = await launchWithSurfaces(server, { shifts: [OPEN_SHIFT], path: 'volunteer' });
 
-    await app.user.press(await screen.findByRole('button', { name: 'Clock out' }));
+    await pressButton('Clock out');
 
     await app.waitForSummary({ openShift: null, week: { netMinutes: 340 } });
   });

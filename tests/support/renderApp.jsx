@@ -1,19 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 import App from '../../app/App';
 import { initializeApp } from '../../app/initializeApp';
 import { registerBackgroundHandlers } from '../../app/registerBackgroundHandlers';
-import { createFakeDevice } from '../../dev/createFakeDevice';
 import { saveQueryCache } from '../../services/queryCache';
-import { startSession } from '../../services/session';
 import { usePositionStore } from '../../stores/positionStore';
 import { updateSettings } from '../../stores/settingsStore';
 import { hideToast } from '../../stores/toastStore';
-
-// Under the React Native presets, axios resolves to a build that cannot open a socket.
-const httpAdapter = require('axios/dist/node/axios.cjs').getAdapter('http');
+import { installApp } from './installApp';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
@@ -43,21 +38,10 @@ async function launchApp(device, path) {
  * @param {object} [options.adapters] Replaces whole fakes.
  */
 export async function renderApp(server, options = {}) {
-  const { path, session, deviceState, adapters, onboardingDone = true } = options;
+  const { path, onboardingDone = true } = options;
   Dimensions.set({ window: options.window ?? PHONE_WINDOW });
-  const device = {
-    ...createFakeDevice({
-      apiUrl: server.url,
-      httpAdapter,
-      initialState: { locationPermission: 'granted', ...deviceState },
-    }),
-    ...adapters,
-  };
-
-  await AsyncStorage.clear();
-  await initializeApp(device);
+  const device = await installApp(server, options);
   await updateSettings({ onboardingDone });
-  if (session) await startSession(session);
   await saveQueryCache();
   await launchApp(device, path);
 

@@ -1,6 +1,8 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { saveQueryCache } from '../../services/queryCache';
+import { waitForIdleNetwork } from './network';
 
 const SERVER_PROCESS_PATH = path.join(__dirname, '../../server/test/support/serverProcess.js');
 
@@ -56,7 +58,11 @@ export function setUpTestServer(environment = {}) {
 
   beforeEach(() => server.call('reset'));
 
-  afterEach(() => {
+  afterEach(async () => {
+    // A request in flight can deadlock with the database reset of the next test.
+    await waitForIdleNetwork();
+    // Saving cancels the cache's save timer, which would keep the Jest worker running.
+    await saveQueryCache();
     jest.useRealTimers();
   });
 

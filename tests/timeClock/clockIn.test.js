@@ -1,6 +1,7 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 import OpenShiftPanel from '../../components/timeClock/OpenShiftPanel';
 import { buildPosition, WAREHOUSE_POSITION } from '../../dev/fakeGeolocation';
+import { pressButton, pressRadio } from '../support/userActions';
 import { setUpTimeClock, waitForEmptyQueue } from './setUpTimeClock';
 
 const fixture = setUpTimeClock();
@@ -9,7 +10,7 @@ const WEAK_POSITION = buildPosition(WAREHOUSE_POSITION, 260, 150);
 describe('Clock in', () => {
   it('opens a shift in the chosen role', async () => {
     const app = await fixture.openTimeClock();
-    await app.user.press(screen.getByRole('radio', { name: 'Data wiping' }));
+    await pressRadio('Data wiping');
 
     await app.clockIn();
 
@@ -36,7 +37,7 @@ describe('Clock in', () => {
 
   it('remembers the chosen role after a restart', async () => {
     const app = await fixture.openTimeClock();
-    await app.user.press(screen.getByRole('radio', { name: 'Driving' }));
+    await pressRadio('Driving');
 
     await app.restartApp('volunteer');
 
@@ -52,9 +53,9 @@ describe('Clock in', () => {
   });
 
   it('is refused 1 km away with the distance (acceptance check 7)', async () => {
-    const app = await fixture.openTimeClock({ position: buildPosition(WAREHOUSE_POSITION, 1000) });
+    await fixture.openTimeClock({ position: buildPosition(WAREHOUSE_POSITION, 1000) });
 
-    await app.pressButton('Clock in');
+    await pressButton('Clock in');
 
     expect(
       await screen.findByText("You're 0.6 mi from the warehouse. Clock in when you get there."),
@@ -65,13 +66,13 @@ describe('Clock in', () => {
   it.each([
     ['260 m away with an accuracy of 150 m', WEAK_POSITION, 'Weak location signal'],
     ['with no position', null, "We haven't found your location"],
-  ])('explains the signal %s, and succeeds on Retry', async (_description, position, title) => {
+  ])('succeeds on Retry after an attempt %s', async (_description, position, title) => {
     const app = await fixture.openTimeClock({ position });
-    await app.pressButton('Clock in');
+    await pressButton('Clock in');
     await screen.findByText(title);
     await app.setDeviceState({ position: WAREHOUSE_POSITION });
 
-    await app.pressButton('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('On shift · Sorting')).toBeOnTheScreen();
   });

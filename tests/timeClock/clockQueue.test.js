@@ -5,8 +5,10 @@ import { getClockState } from '../../services/clockState';
 import { endSession, startSession } from '../../services/session';
 import { useClockQueueStore } from '../../stores/clockQueueStore';
 import { buildClockIn, buildClockOut } from '../../utils/clockActions';
+import { createDeferred } from '../support/createDeferred';
+import { interceptUrl, loseResponse } from '../support/interceptors';
 import { launchQueue } from './launchQueue';
-import { interceptClockActions, loseResponse, setUpTimeClock, TOMORROW } from './setUpTimeClock';
+import { setUpTimeClock, TOMORROW } from './setUpTimeClock';
 
 const fixture = setUpTimeClock();
 const EMPTY_QUEUE = { pendingEntries: [], refusedEntries: [] };
@@ -30,14 +32,6 @@ function interceptNextRequest(interceptor) {
       return interceptor(config, sendRequest);
     },
   });
-}
-
-function createDeferred() {
-  const deferred = {};
-  deferred.promise = new Promise((resolve) => {
-    deferred.resolve = resolve;
-  });
-  return deferred;
 }
 
 describe('syncClockQueue', () => {
@@ -120,7 +114,7 @@ describe('syncClockQueue', () => {
 
   it('stores the shift in the offline cache by the time its action leaves the queue', async () => {
     const { shiftId } = await queue.toggleClock();
-    await queue.restart();
+    await queue.restartApp();
 
     await syncClockQueue();
 
@@ -179,7 +173,7 @@ describe('getClockState', () => {
     await syncClockQueue();
     await fixture.setTime('12:00');
     await queue.toggleClock();
-    queue.setDeviceState({ interceptRequest: interceptClockActions(loseResponse) });
+    queue.setDeviceState({ interceptRequest: interceptUrl('/clock-actions', loseResponse) });
     await syncClockQueue();
 
     await queue.fetchTimesheet();

@@ -3,8 +3,9 @@ import * as fc from 'fast-check';
 import { enqueueClockAction, syncClockQueue } from '../../services/clockQueue';
 import { getClockState } from '../../services/clockState';
 import { useClockQueueStore } from '../../stores/clockQueueStore';
+import { interceptUrl, loseRequest, loseResponse } from '../support/interceptors';
 import { launchQueue } from './launchQueue';
-import { interceptClockActions, loseResponse, setUpTimeClock } from './setUpTimeClock';
+import { setUpTimeClock } from './setUpTimeClock';
 
 const { server, setTime } = setUpTimeClock();
 const RUN_OPTIONS = { seed: 20270112, numRuns: 20, endOnFailure: true };
@@ -12,7 +13,7 @@ const RUN_OPTIONS = { seed: 20270112, numRuns: 20, endOnFailure: true };
 const NETWORK_BEHAVIORS = {
   deliver: (config, sendRequest) => sendRequest(config),
   deliverTwice: (config, sendRequest) => sendRequest(config).then(() => sendRequest(config)),
-  loseRequest: () => Promise.reject(new Error('Network Error')),
+  loseRequest,
   loseResponse,
 };
 
@@ -20,9 +21,9 @@ const OPERATIONS = {
   async toggleClock({ queue, actions }) {
     actions.push(await queue.toggleClock());
   },
-  async sync({ queue }, { behaviorNames }) {
+  async syncQueue({ queue }, { behaviorNames }) {
     const remainingNames = [...behaviorNames];
-    const interceptRequest = interceptClockActions((config, sendRequest) =>
+    const interceptRequest = interceptUrl('/clock-actions', (config, sendRequest) =>
       NETWORK_BEHAVIORS[remainingNames.shift() ?? 'deliver'](config, sendRequest),
     );
     queue.setDeviceState({ interceptRequest });
@@ -30,22 +31,22 @@ const OPERATIONS = {
     queue.setDeviceState({ interceptRequest: null });
   },
   async repeatAction({ queue, actions }, { actionIndex }) {
-    if (actions.length > 0)
-      await enqueueClockAction(queue.userId, actions[actionIndex % actions.length]);
+    if (actions.length === 0) return;
+    await enqueueClockAction(queue.userId, actions[actionIndex % actions.length]);
   },
   async expireSession({ queue }) {
     await queue.revokeSessions();
     await syncClockQueue();
     await queue.signInAgain();
   },
-  restart: ({ queue }) => queue.restart(),
+  restartApp: ({ queue }) => queue.restartApp(),
   fetchTimesheet: ({ queue }) => queue.fetchTimesheet(),
 };
 
 function createStepsArbitrary(delayMinutes) {
   const step = fc.record({
     delayMinutes,
-    name: fc.constantFrom('toggleClock', 'toggleClock', 'sync', ...Object.keys(OPERATIONS)),
+    name: fc.constantFrom('toggleClock', 'toggleClock', 'syncQueue', ...Object.keys(OPERATIONS)),
     behaviorNames: fc.array(fc.constantFrom(...Object.keys(NETWORK_BEHAVIORS)), { maxLength: 3 }),
     actionIndex: fc.nat(24),
   });

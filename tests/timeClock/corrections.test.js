@@ -1,8 +1,9 @@
 import { getInstant } from '@respruce/rules';
 import { screen } from '@testing-library/react-native';
-import { maskClockText, parseClockTime } from '../../utils/clockTime';
+import { loseResponse } from '../support/interceptors';
 import { pickDate } from '../support/pickDate';
-import { loseResponse, setUpTimeClock, TODAY, TOMORROW, waitForEmptyQueue } from './setUpTimeClock';
+import { fillField, pressButton, pressRadio } from '../support/userActions';
+import { setUpTimeClock, TODAY, TOMORROW, waitForEmptyQueue } from './setUpTimeClock';
 
 const fixture = setUpTimeClock();
 const YESTERDAY = '2027-01-11';
@@ -18,29 +19,25 @@ function buildTimes(localDate, startTime, endTime) {
   };
 }
 
-async function fillField(app, label, text) {
-  await app.user.paste(await screen.findByLabelText(label), text);
-}
-
-async function submitForm(app) {
-  await fillField(app, 'What happened?', 'No signal');
-  await app.pressButton('Send request');
+async function submitForm() {
+  await fillField('What happened?', 'No signal');
+  await pressButton('Send request');
 }
 
 async function openFormForShift() {
   const shift = await fixture.createShift(YESTERDAY, '09:00', '12:00');
   const app = await fixture.openApp('shifts');
-  await app.pressButton(/9:00 AM – 12:00 PM/);
+  await pressButton(/9:00 AM – 12:00 PM/);
   await screen.findByText('Send request');
   return { app, shift };
 }
 
 describe('A correction request', () => {
   it('proposes a new end for a recorded shift', async () => {
-    const { app, shift } = await openFormForShift();
+    const { shift } = await openFormForShift();
 
-    await fillField(app, 'End time', '130');
-    await submitForm(app);
+    await fillField('End time', '130');
+    await submitForm();
 
     await screen.findByText('Request sent');
     expect(await listRequests()).toMatchObject([
@@ -49,22 +46,22 @@ describe('A correction request', () => {
   });
 
   it('adds a missed day, which is then listed as pending', async () => {
-    const app = await fixture.openApp('shifts');
-    await app.pressButton(/Add a missed shift/);
-    await app.pressButton('Choose a day');
-    await pickDate(app.user, YESTERDAY);
-    await fillField(app, 'Start time', '10');
-    await fillField(app, 'End time', '215');
-    await app.user.press(screen.getByRole('radio', { name: 'Driving' }));
+    await fixture.openApp('shifts');
+    await pressButton(/Add a missed shift/);
+    await pressButton('Choose a day');
+    await pickDate(YESTERDAY);
+    await fillField('Start time', '10');
+    await fillField('End time', '215');
+    await pressRadio('Driving');
 
-    await submitForm(app);
-    await app.pressButton('See my requests');
+    await submitForm();
+    await pressButton('See my requests');
 
     expect(await screen.findByText('Driving · 10:00 AM – 2:15 PM')).toBeOnTheScreen();
     expect(screen.getByText('Pending')).toBeOnTheScreen();
   });
 
-  it('takes over the times of a refused shift', async () => {
+  it('is prefilled with the times of a refused shift', async () => {
     const app = await fixture.openTimeClock();
     await app.setDeviceState({ isOnline: false });
     await app.clockIn();
@@ -73,10 +70,10 @@ describe('A correction request', () => {
     await app.setDeviceState({ isOnline: true });
     await waitForEmptyQueue();
 
-    await app.pressButton('Request a correction');
-    await submitForm(app);
+    await pressButton('Request a correction');
+    await submitForm();
     await screen.findByText('Request sent');
-    await app.pressButton('Done');
+    await pressButton('Done');
 
     expect(await listRequests()).toMatchObject([
       { shiftId: null, role: 'Sorting', ...buildTimes(TODAY, '09:00', '12:00') },
@@ -87,11 +84,11 @@ describe('A correction request', () => {
   it('is stored once when it is sent again after a lost response', async () => {
     const { app } = await openFormForShift();
     await app.setDeviceState({ interceptRequest: loseResponse });
-    await submitForm(app);
+    await submitForm();
     await screen.findByText(/We can't reach Respruce/);
     await app.setDeviceState({ interceptRequest: null });
 
-    await app.pressButton('Send request');
+    await pressButton('Send request');
 
     await screen.findByText('Request sent');
     expect(await listRequests()).toHaveLength(1);
@@ -102,19 +99,19 @@ describe('A correction request', () => {
     ['9', 'A shift has to end after it starts.'],
   ])('explains the end time "%s" AM', async (text, expectedMessage) => {
     const { app } = await openFormForShift();
-    await fillField(app, 'End time', text);
+    await fillField('End time', text);
     await app.user.press(screen.getAllByRole('radio', { name: 'AM' }).at(-1));
 
-    await submitForm(app);
+    await submitForm();
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('asks before typed text is discarded', async () => {
-    const { app } = await openFormForShift();
-    await fillField(app, 'What happened?', 'No signal');
+    await openFormForShift();
+    await fillField('What happened?', 'No signal');
 
-    await app.pressButton('Back');
+    await pressButton('Back');
 
     expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
   });
@@ -129,17 +126,5 @@ describe('A correction request', () => {
     await fixture.openApp('corrections');
 
     expect(await screen.findByText('Jan 12 · “We were closed.”')).toBeOnTheScreen();
-  });
-});
-
-describe('A typed time', () => {
-  it.each([
-    ['12', 'AM', '00:00'],
-    ['1230', 'PM', '12:30'],
-    ['0905', 'PM', '21:05'],
-    ['9:3', 'AM', null],
-    ['0', 'AM', null],
-  ])('"%s" %s is %s', (text, period, expected) => {
-    expect(parseClockTime({ text: maskClockText(text), period })).toBe(expected);
   });
 });

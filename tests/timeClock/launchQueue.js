@@ -1,25 +1,19 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from '../../app/initializeApp';
-import { createFakeDevice } from '../../dev/createFakeDevice';
 import { WAREHOUSE_POSITION } from '../../dev/fakeGeolocation';
 import { enqueueClockAction } from '../../services/clockQueue';
 import { getClockState, getTimesheetQueryOptions } from '../../services/clockState';
 import { queryClient, saveQueryCache } from '../../services/queryCache';
 import { startSession } from '../../services/session';
 import { buildClockIn, buildClockOut } from '../../utils/clockActions';
-
-const httpAdapter = require('axios/dist/node/axios.cjs').getAdapter('http');
+import { installApp } from '../support/installApp';
 
 /** Starts the app's services on a fresh install, without React, signed in as `session`. */
 export async function launchQueue(server, session) {
   const userId = session.user.id;
-  const device = createFakeDevice({ apiUrl: server.url, httpAdapter });
+  const device = await installApp(server, { session });
   const fetchTimesheet = () =>
     queryClient.prefetchQuery({ ...getTimesheetQueryOptions(userId), staleTime: 0 });
 
-  await AsyncStorage.clear();
-  await initializeApp(device);
-  await startSession(session);
   await fetchTimesheet();
 
   return {
@@ -37,7 +31,7 @@ export async function launchQueue(server, session) {
       return action;
     },
 
-    async restart() {
+    async restartApp() {
       await saveQueryCache();
       await initializeApp({ ...device });
     },

@@ -1,19 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import {
-  interceptClockActions,
-  setUpTimeClock,
-  TODAY,
-  TOMORROW,
-  waitForEmptyQueue,
-} from './setUpTimeClock';
+import { interceptUrl, loseRequest } from '../support/interceptors';
+import { pressButton } from '../support/userActions';
+import { setUpTimeClock, TODAY, TOMORROW, waitForEmptyQueue } from './setUpTimeClock';
 
 const fixture = setUpTimeClock();
 const CLOSED_SHIFTS = [{ status: 'closed', netMinutes: 180 }];
-const WEAK_SIGNAL = {
-  interceptRequest: interceptClockActions(() =>
-    Promise.reject(new Error('timeout of 10000ms exceeded')),
-  ),
-};
+const WEAK_SIGNAL = { interceptRequest: interceptUrl('/clock-actions', loseRequest) };
 
 async function queueClockOut(deviceState = { isOnline: false }) {
   await fixture.createShift(TODAY, '09:00');
@@ -80,8 +72,8 @@ describe('A clock-out that cannot be sent', () => {
     await fixture.setTime('12:01', TOMORROW);
     await app.setDeviceState({ isOnline: true });
 
-    await app.pressButton('Dismiss');
-    await app.pressButton('Remove');
+    await pressButton('Dismiss');
+    await pressButton('Remove');
 
     expect(screen.queryByText("Your clock-out wasn't recorded")).not.toBeOnTheScreen();
   });

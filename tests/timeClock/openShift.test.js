@@ -3,7 +3,9 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import Text from '../../components/ui/Text';
 import { WAREHOUSE_POSITION } from '../../dev/fakeGeolocation';
 import { endSession } from '../../services/session';
-import { setUpTimeClock, TODAY, waitForEmptyQueue, waitForIdleQueries } from './setUpTimeClock';
+import { pressButton } from '../support/userActions';
+import { waitForIdleQueries } from '../support/waitForIdleQueries';
+import { setUpTimeClock, TODAY, waitForEmptyQueue } from './setUpTimeClock';
 
 // Counts renders. Every component that shows anything but an icon renders a Text.
 jest.mock('../../components/ui/Text', () => ({
@@ -42,7 +44,7 @@ describe('The shift timer', () => {
     );
   });
 
-  it('is right at once after an hour in the background', async () => {
+  it('updates immediately after an hour in the background', async () => {
     await fixture.setTime('10:00:07');
 
     await app.returnToForeground();
@@ -50,7 +52,7 @@ describe('The shift timer', () => {
     expect(screen.getByText('1:00:07')).toBeOnTheScreen();
   });
 
-  it('gives way to the 8-hour cap after 14 hours offline', async () => {
+  it('is replaced by the 8-hour cap after 14 hours offline', async () => {
     await app.setDeviceState({ isOnline: false });
     await fixture.setTime('23:00');
 
@@ -75,7 +77,7 @@ describe('Clock out', () => {
     await app.clockOutAt('15:10');
     await waitForEmptyQueue();
 
-    await app.pressButton(/Shift history/);
+    await pressButton(/Shift history/);
 
     const row = await screen.findByRole('button', { name: '6 h 10 min – 30 min lunch' });
     expect(within(row).getByText('5 h 40 min')).toBeOnTheScreen();

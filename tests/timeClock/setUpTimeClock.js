@@ -1,33 +1,15 @@
 import { getInstant } from '@respruce/rules';
 import { screen, waitFor } from '@testing-library/react-native';
-import { queryClient } from '../../services/queryCache';
 import { useClockQueueStore } from '../../stores/clockQueueStore';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 export const TODAY = '2027-01-12';
 export const TOMORROW = '2027-01-13';
 
-/** Applies `interceptClockAction` to POST /clock-actions, and lets other requests through. */
-export function interceptClockActions(interceptClockAction) {
-  return (config, sendRequest) =>
-    config.url === '/clock-actions'
-      ? interceptClockAction(config, sendRequest)
-      : sendRequest(config);
-}
-
-/** An interceptor under which the server handles the request but the app sees a timeout. */
-export async function loseResponse(config, sendRequest) {
-  await sendRequest(config).catch(() => undefined);
-  throw new Error('timeout of 10000ms exceeded');
-}
-
 export function waitForEmptyQueue() {
   return waitFor(() => expect(useClockQueueStore.getState().pendingEntries).toEqual([]));
-}
-
-export function waitForIdleQueries() {
-  return waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
 /** Starts each test at 9:00 AM on TODAY, with a warehouse and a volunteer's `session`. */
@@ -47,12 +29,8 @@ export function setUpTimeClock() {
         ...overrides,
       }),
 
-    async openApp(path, deviceState) {
-      const app = await renderApp(server, { path, session: fixture.session, deviceState });
-      const pressButton = async (name) =>
-        app.user.press(await screen.findByRole('button', { name, disabled: false }));
-      return { ...app, pressButton };
-    },
+    openApp: (path, deviceState) =>
+      renderApp(server, { path, session: fixture.session, deviceState }),
 
     /** Resolves once the timesheet and the warehouse have loaded. */
     async openTimeClock(deviceState) {
@@ -62,12 +40,12 @@ export function setUpTimeClock() {
       return {
         ...app,
         async clockIn() {
-          await app.pressButton('Clock in');
+          await pressButton('Clock in');
           await screen.findByRole('button', { name: 'Clock out', disabled: false });
         },
         async clockOutAt(time) {
           await fixture.setTime(time);
-          await app.pressButton('Clock out');
+          await pressButton('Clock out');
           await screen.findByText('Shift complete');
         },
       };
@@ -79,9 +57,6 @@ export function setUpTimeClock() {
     await server.call('completeOrganization');
     fixture.session = await server.call('createSignedInUser');
   });
-
-  // A request in flight can deadlock with the database reset of the next test.
-  afterEach(waitForIdleQueries);
 
   return fixture;
 }

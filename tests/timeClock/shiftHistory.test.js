@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton, pressRadio } from '../support/userActions';
 import { setUpTimeClock } from './setUpTimeClock';
 
 const fixture = setUpTimeClock();
@@ -53,27 +54,27 @@ describe('Hours over several months', () => {
   });
 
   it('steps back to the previous month', async () => {
-    const app = await fixture.openApp('shifts');
+    await fixture.openApp('shifts');
     await screen.findByText('7 h all time');
 
-    await app.pressButton('Previous month');
+    await pressButton('Previous month');
 
     expect(await screen.findByLabelText('December total: 2 h, 1 shift')).toBeOnTheScreen();
   });
 
   it('jumps to a month from the dialog', async () => {
-    const app = await fixture.openApp('shifts');
+    await fixture.openApp('shifts');
 
-    await app.pressButton(/choose a month/);
-    await app.user.press(await screen.findByRole('radio', { name: 'Oct' }));
+    await pressButton(/choose a month/);
+    await pressRadio('Oct');
 
     expect(await screen.findByLabelText('October total: 4 h, 1 shift')).toBeOnTheScreen();
   });
 
   it('totals each role over all time', async () => {
-    const app = await fixture.openApp('shifts');
+    await fixture.openApp('shifts');
 
-    await app.user.press(await screen.findByRole('radio', { name: 'All time' }));
+    await pressRadio('All time');
 
     expect(screen.getByLabelText('Driving: 4 h')).toBeOnTheScreen();
     expect(screen.getByLabelText('Sorting: 3 h')).toBeOnTheScreen();
