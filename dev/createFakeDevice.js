@@ -36,7 +36,7 @@ export function createFakeDevice({ apiUrl, httpAdapter, onOpenUrl, initialState 
   return {
     state,
     appearance: createFakeAppearance(),
-    appIcon: createFakeAppIcon(state),
+    appIcon: createFakeAppIcon(),
     backgroundTask: createFakeBackgroundTask(state),
     files: createFakeFiles(state, { httpAdapter }),
     geolocation: createFakeGeolocation(state),
@@ -51,7 +51,7 @@ export function createFakeDevice({ apiUrl, httpAdapter, onOpenUrl, initialState 
     scanner: createFakeScanner(state),
     secureStore: createFakeSecureStore(),
     sharing: createFakeSharing(onOpenUrl),
-    shiftSurfaces: createFakeShiftSurfaces(state),
+    shiftSurfaces: createFakeShiftSurfaces(),
     video: createFakeVideo(state),
   };
 }

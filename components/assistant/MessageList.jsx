@@ -20,8 +20,9 @@ export default function MessageList({ messages, status }) {
   }, [newestMessageId, newestMessageHeight, listHeight]);
 
   function renderMessage({ item: { role, text, topics, locationIds }, index }) {
-    const handleLayout = ({ nativeEvent }) =>
-      index === 0 && setNewestMessageHeight(nativeEvent.layout.height);
+    function handleLayout({ nativeEvent }) {
+      if (index === 0) setNewestMessageHeight(nativeEvent.layout.height);
+    }
     return (
       <FadeInView onLayout={handleLayout}>
         {role === 'user' ? (

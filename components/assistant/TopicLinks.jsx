@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSessionUser } from '../../hooks/useSession';
 import { spacing } from '../../styles/theme';
+import { navigateToTab } from '../../utils/navigateToTab';
 import { Button } from '../ui';
 
 const MAX_LINK_COUNT = 2;
@@ -45,7 +46,7 @@ export default function TopicLinks({ topics }) {
   if (links.length === 0) return null;
 
   function openLink({ routeName, tabName }) {
-    if (tabName) navigation.navigate('Tabs', { screen: tabName }, { pop: true });
+    if (tabName) navigateToTab(navigation, tabName);
     else navigation.navigate(routeName);
   }
 

@@ -15,7 +15,6 @@ export { default as Screen } from './Screen';
 export { default as ScreenList } from './ScreenList';
 export { default as ScreenScrollView } from './ScreenScrollView';
 export { default as ScreenStatusBar } from './ScreenStatusBar';
-export { default as ScreenTitle } from './ScreenTitle';
 export { default as SplitView } from './SplitView';
 export { default as StateMessage } from './StateMessage';
 export { default as StatTile } from './StatTile';

@@ -27,7 +27,7 @@ function SentMessage() {
 }
 
 export default function CorrectionForm({ shiftId, recordedShift, shiftRoles }) {
-  const { control, rules, proposedTimes, hasChanges, mutation, submit } = useCorrectionForm(
+  const { control, rules, proposedTimes, hasChanges, mutation, submitForm } = useCorrectionForm(
     shiftId,
     recordedShift,
   );
@@ -39,7 +39,7 @@ export default function CorrectionForm({ shiftId, recordedShift, shiftRoles }) {
       {mutation.error && (
         <Notice tint="error" message={getErrorMessage(mutation.error, SHIFT_MESSAGES)} />
       )}
-      <Button label="Send request" isBusy={mutation.isPending} onPress={submit} />
+      <Button label="Send request" isBusy={mutation.isPending} onPress={submitForm} />
     </>
   );
 

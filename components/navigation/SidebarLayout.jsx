@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStyles } from '../../hooks/useAppTheme';
 import { useLayout } from '../../hooks/useLayout';
+import { navigateToTab } from '../../utils/navigateToTab';
 import Sidebar from './Sidebar';
 
 function getActiveRouteName(stackState) {
@@ -17,7 +18,7 @@ export default function SidebarLayout({ state, navigation, children }) {
 
   function handleSelect({ routeName, opensOverTabs }) {
     if (opensOverTabs) navigation.navigate(routeName, undefined, { pop: true });
-    else navigation.navigate('Tabs', { screen: routeName }, { pop: true });
+    else navigateToTab(navigation, routeName);
   }
 
   return (

@@ -5,6 +5,7 @@ import {
   useRetryReceiptEmail,
   useShareReceipt,
 } from '../../hooks/receipts/useReceipts';
+import { navigateToTab } from '../../utils/navigateToTab';
 import { describeReceiptStatus } from '../../utils/receiptStatus';
 import { QueryContent, Screen, ScreenScrollView } from '../common';
 import { Button, ButtonRow, Text } from '../ui';
@@ -49,10 +50,7 @@ export default function IssuedReceiptView({ id, isNew }) {
                   />
                 )}
                 {isNew && !canRetry && (
-                  <Button
-                    label="Done"
-                    onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-                  />
+                  <Button label="Done" onPress={() => navigateToTab(navigation, 'Home')} />
                 )}
               </ButtonRow>
               <ReceiptSummary {...receipt} />

@@ -30,13 +30,13 @@ export default function ReceiptForm({ location, refusedReceipt, categories }) {
 
   const footer = (
     <>
-      <SiteProximityNotice proximity={form.proximity} onRetry={form.submit} />
+      <SiteProximityNotice proximity={form.proximity} onRetry={form.submitForm} />
       {form.saveError && <Notice tint="error" message={form.saveError} />}
       <Button
         icon="email-fast-outline"
         label="Send my receipt"
         isBusy={form.isSubmitting}
-        onPress={form.submit}
+        onPress={form.submitForm}
       />
     </>
   );

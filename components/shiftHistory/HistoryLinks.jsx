@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSessionUser } from '../../hooks/useSession';
+import { useIsAccountActive } from '../../hooks/useSession';
 import { Button, ListRow, RowGroup } from '../ui';
 
 export default function HistoryLinks({ hasHours }) {
   const { navigate } = useNavigation();
-  const isAccountActive = useSessionUser()?.accountStatus === 'active';
+  const isAccountActive = useIsAccountActive();
   return (
     <>
       {hasHours && (

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useShiftIdsInCorrection } from '../../hooks/timeClock/useCorrections';
-import { useSessionUser } from '../../hooks/useSession';
+import { useIsAccountActive } from '../../hooks/useSession';
+import { navigateToTab } from '../../utils/navigateToTab';
 import { EmptyState } from '../common';
 import VolunteerIllustration from '../illustrations/VolunteerIllustration';
 import { RowGroup, Text } from '../ui';
 import ShiftRow from './ShiftRow';
 
 export default function ShiftList({ shifts }) {
-  const { navigate } = useNavigation();
-  const isAccountActive = useSessionUser()?.accountStatus === 'active';
+  const navigation = useNavigation();
+  const isAccountActive = useIsAccountActive();
   const shiftIdsInCorrection = useShiftIdsInCorrection();
 
   if (shifts.length === 0) {
@@ -18,7 +19,7 @@ export default function ShiftList({ shifts }) {
         message="You have no shifts in this month."
         action={{
           label: 'Open the time clock',
-          onPress: () => navigate('Tabs', { screen: 'Volunteer' }, { pop: true }),
+          onPress: () => navigateToTab(navigation, 'Volunteer'),
         }}
       />
     );
@@ -26,7 +27,7 @@ export default function ShiftList({ shifts }) {
 
   function createCorrectionHandler(shift) {
     if (!isAccountActive || shift.isPending || shift.status === 'open') return undefined;
-    return () => navigate('CorrectionRequest', { shiftId: shift.id });
+    return () => navigation.navigate('CorrectionRequest', { shiftId: shift.id });
   }
 
   return (

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { AUTO_CLOSE_AFTER_HOURS, AUTO_CLOSE_CAP_HOURS } from '@respruce/rules';
 import { useShiftIdsInCorrection } from '../../hooks/timeClock/useCorrections';
-import { useSessionUser } from '../../hooks/useSession';
+import { useIsAccountActive } from '../../hooks/useSession';
 import { Notice } from '../ui';
 
 /** Explains an auto-closed shift until its owner asks for a correction. */
 export default function AutoCloseNotice({ shift }) {
   const navigation = useNavigation();
-  const canRequestCorrection = useSessionUser().accountStatus === 'active' && !shift.isPending;
+  const canRequestCorrection = useIsAccountActive() && !shift.isPending;
   if (useShiftIdsInCorrection().includes(shift.id)) return null;
 
   return (

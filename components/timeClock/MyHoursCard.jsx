@@ -5,6 +5,7 @@ import { useClockState } from '../../hooks/timeClock/useClockState';
 import { useRefusedShifts } from '../../hooks/timeClock/useRefusedShifts';
 import { useSessionUser } from '../../hooks/useSession';
 import { spacing } from '../../styles/theme';
+import { navigateToTab } from '../../utils/navigateToTab';
 import { Card, Icon, IconTile, StatusPill, Text } from '../ui';
 
 function getStatus(clockState, hasRefusals) {
@@ -23,10 +24,7 @@ export default function MyHoursCard() {
   if (!user) return null;
 
   return (
-    <Card
-      style={styles.card}
-      onPress={() => navigation.navigate('Tabs', { screen: 'Volunteer' }, { pop: true })}
-    >
+    <Card style={styles.card} onPress={() => navigateToTab(navigation, 'Volunteer')}>
       <IconTile icon="clock-outline" />
       <View style={styles.text}>
         <Text variant="label">My Hours</Text>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatInstant, formatShiftTimes } from '@respruce/rules';
 import { useState } from 'react';
-import { useSessionUser } from '../../hooks/useSession';
+import { useIsAccountActive } from '../../hooks/useSession';
 import { dismissRefusedActions } from '../../services/clockQueue';
 import { SHIFT_MESSAGES } from '../../utils/shiftMessages';
 import { Button, ButtonRow, Card, ConfirmDialog, Notice } from '../ui';
@@ -22,7 +22,7 @@ function describeRefusal({ clockIn, clockOut, code }) {
 /** `refusal` is an entry of useRefusedShifts. */
 export default function RefusedShiftCard({ refusal }) {
   const navigation = useNavigation();
-  const canRequestCorrection = useSessionUser().accountStatus === 'active';
+  const canRequestCorrection = useIsAccountActive();
   const [isConfirming, setIsConfirming] = useState(false);
   const { shiftId } = refusal;
 

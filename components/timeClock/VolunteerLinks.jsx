@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatMinutes } from '@respruce/rules';
-import { useSessionUser } from '../../hooks/useSession';
+import { useIsActiveStaff } from '../../hooks/useSession';
 import { ListRow, RowGroup } from '../ui';
 
 export default function VolunteerLinks({ allTimeMinutes }) {
   const { navigate } = useNavigation();
-  const { role, accountStatus } = useSessionUser();
+  const canScan = useIsActiveStaff();
   return (
     <RowGroup>
       <ListRow
@@ -28,7 +28,7 @@ export default function VolunteerLinks({ allTimeMinutes }) {
         subtitle="For a school or nonprofit"
         onPress={() => navigate('EquipmentRequests')}
       />
-      {role === 'staff' && accountStatus === 'active' && (
+      {canScan && (
         <ListRow
           icon="qrcode-scan"
           tint="copper"

@@ -4,12 +4,11 @@ import { radii, sizes } from '../../styles/theme';
 import Icon from './Icon';
 import SpringPressable from './SpringPressable';
 
-function getVariantColors({ colors, tints }, variant) {
+function getVariantColors({ colors }, variant) {
   return {
     plain: { fill: 'transparent', text: colors.secondaryText },
     header: { fill: colors.headerControl, text: colors.onHeader },
     primary: { fill: colors.primary, text: colors.onPrimary },
-    secondary: tints.green,
   }[variant];
 }
 

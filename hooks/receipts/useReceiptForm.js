@@ -87,6 +87,6 @@ export function useReceiptForm({ location, refusedReceipt }) {
     saveError: formState.errors.root?.message,
     hasChanges: formState.isDirty && !isSaved,
     isSubmitting: formState.isSubmitting,
-    submit: handleSubmit(saveReceipt),
+    submitForm: handleSubmit(saveReceipt),
   };
 }

@@ -72,6 +72,6 @@ export function useCorrectionForm(shiftId, recordedShift) {
     proposedTimes: parseTimes(useWatch({ control }), original),
     hasChanges: formState.isDirty && !mutation.isSuccess,
     mutation,
-    submit: handleSubmit(sendValues),
+    submitForm: handleSubmit(sendValues),
   };
 }

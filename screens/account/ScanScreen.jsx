@@ -7,7 +7,7 @@ import BadgeIllustration from '../../components/illustrations/BadgeIllustration'
 import { Skeleton } from '../../components/ui';
 import { useBadgeScanner } from '../../hooks/account/useBadgeScanner';
 import { usePermission } from '../../hooks/usePermission';
-import { useSessionUser } from '../../hooks/useSession';
+import { useIsActiveStaff } from '../../hooks/useSession';
 import { radii } from '../../styles/theme';
 
 function ScanMessage(messageProps) {
@@ -56,8 +56,7 @@ function Scanner() {
 }
 
 export default function ScanScreen({ navigation }) {
-  const user = useSessionUser();
-  const canScan = user?.role === 'staff' && user.accountStatus === 'active';
+  const canScan = useIsActiveStaff();
   return (
     <Screen title="Scan a badge">
       <ScreenScrollView>

@@ -5,11 +5,11 @@ import EquipmentRequestCard from '../../components/equipment/EquipmentRequestCar
 import EquipmentTimeline from '../../components/equipment/EquipmentTimeline';
 import { Card, Notice, SectionTitle, Text } from '../../components/ui';
 import { useEquipmentRequest } from '../../hooks/equipment/useEquipmentRequests';
-import { useSessionUser } from '../../hooks/useSession';
+import { useIsAccountActive } from '../../hooks/useSession';
 
 export default function EquipmentRequestDetailScreen({ route }) {
   const query = useEquipmentRequest(route.params.id);
-  const isActive = useSessionUser()?.accountStatus === 'active';
+  const isAccountActive = useIsAccountActive();
 
   return (
     <Screen title="Equipment request">
@@ -32,7 +32,7 @@ export default function EquipmentRequestDetailScreen({ route }) {
             <Card>
               <Text selectable>{equipmentRequest.purpose}</Text>
             </Card>
-            {isActive && canChangeEquipmentStatus(equipmentRequest, 'cancelled') && (
+            {isAccountActive && canChangeEquipmentStatus(equipmentRequest, 'cancelled') && (
               <CancelEquipmentRequestButton key={equipmentRequest.id} id={equipmentRequest.id} />
             )}
           </ScreenScrollView>

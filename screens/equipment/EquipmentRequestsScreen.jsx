@@ -2,12 +2,12 @@ import { EmptyState, QueryContent, Screen, ScreenList } from '../../components/c
 import EquipmentRequestCard from '../../components/equipment/EquipmentRequestCard';
 import { IconButton, Notice } from '../../components/ui';
 import { useEquipmentRequests } from '../../hooks/equipment/useEquipmentRequests';
-import { useSessionUser } from '../../hooks/useSession';
+import { useIsAccountActive } from '../../hooks/useSession';
 import { getErrorMessage } from '../../utils/errorMessages';
 
 export default function EquipmentRequestsScreen({ navigation }) {
   const query = useEquipmentRequests();
-  const isActive = useSessionUser()?.accountStatus === 'active';
+  const isAccountActive = useIsAccountActive();
   const newRequestAction = {
     label: 'New request',
     icon: 'plus',
@@ -31,18 +31,18 @@ export default function EquipmentRequestsScreen({ navigation }) {
     <Screen
       title="Equipment requests"
       subtitle="For a school or nonprofit"
-      headerAction={isActive && <IconButton variant="header" {...newRequestAction} />}
+      headerAction={isAccountActive && <IconButton variant="header" {...newRequestAction} />}
     >
       <QueryContent query={query}>
         {() => (
           <ScreenList
             query={query}
             renderItem={renderRequest}
-            ListHeaderComponent={isActive ? null : closedNotice}
+            ListHeaderComponent={isAccountActive ? null : closedNotice}
             ListEmptyComponent={
               <EmptyState
                 message="Ask us for refurbished computers and more for a school or nonprofit."
-                action={isActive ? newRequestAction : undefined}
+                action={isAccountActive ? newRequestAction : undefined}
               />
             }
           />

@@ -8,6 +8,7 @@ import {
 import EventCard from '../../components/events/EventCard';
 import { useEvents } from '../../hooks/events/useEvents';
 import { usePermission } from '../../hooks/usePermission';
+import { navigateToTab } from '../../utils/navigateToTab';
 
 export default function EventsScreen({ navigation }) {
   const { query, events, hasPosition, now } = useEvents();
@@ -26,7 +27,7 @@ export default function EventsScreen({ navigation }) {
       message="No collection events are planned right now. Our drop-off sites take donations all year."
       action={{
         label: 'Find a drop-off site',
-        onPress: () => navigation.navigate('Tabs', { screen: 'DropOff' }, { pop: true }),
+        onPress: () => navigateToTab(navigation, 'DropOff'),
       }}
     />
   );

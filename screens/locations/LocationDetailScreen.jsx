@@ -5,6 +5,7 @@ import { useLocations } from '../../hooks/locations/useLocations';
 import { useLatestPosition } from '../../hooks/usePosition';
 import { sizes } from '../../styles/theme';
 import { getTownLine } from '../../utils/locationText';
+import { navigateToTab } from '../../utils/navigateToTab';
 
 function buildSubtitle(location, position) {
   const distance = position && formatDistance(getDistanceMeters(position, location));
@@ -32,7 +33,7 @@ export default function LocationDetailScreen({ navigation, route }) {
                 message="This site is no longer taking donations."
                 action={{
                   label: 'Find another site',
-                  onPress: () => navigation.popTo('Tabs', { screen: 'DropOff' }),
+                  onPress: () => navigateToTab(navigation, 'DropOff'),
                 }}
               />
             )}

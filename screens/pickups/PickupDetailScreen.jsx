@@ -10,6 +10,7 @@ import { Button, Card, ListRow, RowGroup, SectionTitle, Text } from '../../compo
 import { usePickup } from '../../hooks/pickups/usePickups';
 import { sizes, spacing } from '../../styles/theme';
 import { describePickupDate } from '../../utils/describePickupDate';
+import { navigateToTab } from '../../utils/navigateToTab';
 
 // Staff can also issue a certificate that the donor asked for after sending the request.
 function mayHaveCertificate({ status, wantsCertificate }) {
@@ -36,7 +37,7 @@ function PickupProgress({ pickup }) {
             isCompact
             icon="map-marker-outline"
             label="Find a drop-off site"
-            onPress={() => navigation.navigate('Tabs', { screen: 'DropOff' }, { pop: true })}
+            onPress={() => navigateToTab(navigation, 'DropOff')}
           />
         )}
       </Card>

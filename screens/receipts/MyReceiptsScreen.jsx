@@ -16,6 +16,7 @@ import {
   useReceiptTotals,
 } from '../../hooks/receipts/useReceipts';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { navigateToTab } from '../../utils/navigateToTab';
 import { describeReceiptStatus } from '../../utils/receiptStatus';
 
 function getTaxYear(receipt) {
@@ -38,7 +39,7 @@ export default function MyReceiptsScreen({ navigation }) {
       action={{
         label: 'Find a site',
         icon: 'map-marker-outline',
-        onPress: () => navigation.popTo('Tabs', { screen: 'DropOff' }),
+        onPress: () => navigateToTab(navigation, 'DropOff'),
       }}
     />
   );

@@ -4,11 +4,11 @@ import VolunteerIllustration from '../../components/illustrations/VolunteerIllus
 import { IconButton } from '../../components/ui';
 import { useCorrections } from '../../hooks/timeClock/useCorrections';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { useSessionUser } from '../../hooks/useSession';
+import { useIsAccountActive } from '../../hooks/useSession';
 
 export default function CorrectionsScreen({ navigation }) {
   const query = useCorrections();
-  const isAccountActive = useSessionUser()?.accountStatus === 'active';
+  const isAccountActive = useIsAccountActive();
   const addAction = {
     icon: 'plus',
     label: 'Add a missed shift',
