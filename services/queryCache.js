@@ -11,6 +11,8 @@ const CACHE_VERSION = '1';
 const MAX_PERSISTED_PAGE_COUNT = 3;
 const STORAGE_KEY = 'respruce.queries';
 const SAVE_DELAY_MS = 1000;
+// react-query polls a pending mutation at this interval once its screen has closed; 0 would spin.
+const MUTATION_GC_TIME_MS = 200;
 const PRIVATE_KEY_PREFIX = 'private';
 
 export const queryClient = new QueryClient({
@@ -23,7 +25,7 @@ export const queryClient = new QueryClient({
       staleTime: 30_000,
       gcTime: Infinity,
     },
-    mutations: { networkMode: 'always', gcTime: 0 },
+    mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
   },
 });
 
