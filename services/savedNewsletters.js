@@ -1,4 +1,5 @@
-import { useNewsletterDownloadStore, useSavedNewsletterStore } from '../stores/newsletterStore';
+import { useNewsletterDownloadStore } from '../stores/newsletterDownloadStore';
+import { useSavedNewsletterStore } from '../stores/savedNewsletterStore';
 
 function getFileName(issue) {
   return `newsletter-${issue.id}.pdf`;

@@ -1,3 +1,4 @@
+export { default as DatePickerDialog } from './DatePickerDialog';
 export { default as DateTile } from './DateTile';
 export { default as DetailRow } from './DetailRow';
 export { default as DiscardPrompt } from './DiscardPrompt';

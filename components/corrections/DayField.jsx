@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useNow } from '../../hooks/useNow';
-import DatePickerDialog from '../pickups/DatePickerDialog';
+import { DatePickerDialog } from '../common';
 import { FieldMessage, ListRow, RowGroup } from '../ui';
 
 /** A day up to today, bound to the react-hook-form field `name` as a local date. */

@@ -1,6 +1,6 @@
 import { ALL_TIME_START_DATE, formatLocalDate } from '@respruce/rules';
 import { useState } from 'react';
-import DatePickerDialog from '../pickups/DatePickerDialog';
+import { DatePickerDialog } from '../common';
 import { ListRow, RowGroup } from '../ui';
 
 /** Edits `{ from, to }`. Choosing a date beyond the other end moves that end too. */

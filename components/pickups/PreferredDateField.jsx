@@ -11,8 +11,8 @@ import { Keyboard, View } from 'react-native';
 import { useStyles } from '../../hooks/useAppTheme';
 import { useNow } from '../../hooks/useNow';
 import { radii, spacing } from '../../styles/theme';
+import { DatePickerDialog } from '../common';
 import { Button, Card, FieldMessage, Text } from '../ui';
-import DatePickerDialog from './DatePickerDialog';
 
 const TILE_COUNT = 5;
 const TILE_LINES = [

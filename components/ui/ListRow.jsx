@@ -19,7 +19,6 @@ export default function ListRow({
   subtitle,
   status,
   trailing,
-  children,
   ...containerProps
 }) {
   const { isNarrow } = useLayout();
@@ -39,7 +38,6 @@ export default function ListRow({
         {status && isNarrow && (
           <StatusPill hasDot={false} style={styles.stackedStatus} {...status} />
         )}
-        {children}
       </View>
       {status && !isNarrow && (
         <StatusPill hasDot={false} style={styles.trailingStatus} {...status} />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSavedNewsletterStore } from '../../stores/newsletterStore';
+import { useSavedNewsletterStore } from '../../stores/savedNewsletterStore';
 
 /** Groups `issues` into `tabs`, each `{ label, issues }`: All, Saved and one a year. None is empty. */
 export function useNewsletterTabs(issues = []) {

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { listNewsletters } from '../../services/api/newsletters';
-import { useSavedNewsletterStore } from '../../stores/newsletterStore';
+import { useSavedNewsletterStore } from '../../stores/savedNewsletterStore';
 
 /**
  * Returns the newsletters query, newest issue first. Saved issues are always in its `data`, even

@@ -4,7 +4,8 @@ import {
   removeSavedNewsletter,
   saveNewsletter,
 } from '../../services/savedNewsletters';
-import { useNewsletterDownloadStore, useSavedNewsletterStore } from '../../stores/newsletterStore';
+import { useNewsletterDownloadStore } from '../../stores/newsletterDownloadStore';
+import { useSavedNewsletterStore } from '../../stores/savedNewsletterStore';
 import { showToast } from '../../stores/toastStore';
 import { useDevice } from '../useDevice';
 

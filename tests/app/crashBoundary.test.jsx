@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Portal } from 'react-native-paper';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -13,8 +14,8 @@ function openDropOffWithMap(MapView) {
   return renderApp(server, { path: 'drop-off', adapters: { map: { isAvailable: true, MapView } } });
 }
 
-async function pressStartAgain(user) {
-  await user.press(await screen.findByRole('button', { name: 'Start again' }));
+async function pressStartAgain() {
+  await pressButton('Start again');
 }
 
 async function crashWhileOffline(crashCount) {
@@ -24,7 +25,7 @@ async function crashWhileOffline(crashCount) {
   await setDeviceState({ isOnline: false });
   for (let index = 0; index < crashCount; index += 1) {
     await user.press(await screen.findByRole('tab', { name: 'Drop-off' }));
-    await pressStartAgain(user);
+    await pressStartAgain();
   }
 }
 
@@ -36,9 +37,9 @@ beforeEach(async () => {
 
 describe('the error boundary', () => {
   it('restarts at Home instead of the deep link that crashed', async () => {
-    const { user } = await openDropOffWithMap(ThrowingView);
+    await openDropOffWithMap(ThrowingView);
 
-    await pressStartAgain(user);
+    await pressStartAgain();
 
     expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
   });

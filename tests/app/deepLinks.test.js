@@ -3,6 +3,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { Linking } from 'react-native';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -13,9 +14,9 @@ async function receiveUrl(url) {
 
 describe('a deep link that launches the app', () => {
   it('opens its screen over Home', async () => {
-    const { user } = await renderApp(server, { path: 'data-security' });
+    await renderApp(server, { path: 'data-security' });
 
-    await user.press(await screen.findByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -20,9 +21,9 @@ test.each([
 });
 
 test('"Drop-off" on Home selects its tab', async () => {
-  const { user } = await renderApp(server);
+  await renderApp(server);
 
-  await user.press(await screen.findByRole('button', { name: /^Drop-off/ }));
+  await pressButton(/^Drop-off/);
 
   expect(await screen.findByRole('tab', { name: 'Drop-off', selected: true })).toBeOnTheScreen();
 });
@@ -50,9 +51,9 @@ test.each([
   ['Sign in', 'E-mail'],
   ['Apply', 'Full name'],
 ])('"%s" on More opens its form for a guest', async (buttonName, expectedFieldLabel) => {
-  const { user } = await renderApp(server, { path: 'more' });
+  await renderApp(server, { path: 'more' });
 
-  await user.press(await screen.findByRole('button', { name: buttonName }));
+  await pressButton(buttonName);
 
   expect(await screen.findByLabelText(expectedFieldLabel)).toBeOnTheScreen();
 });

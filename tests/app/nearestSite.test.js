@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildPosition, WAREHOUSE_POSITION } from '../../dev/fakeGeolocation';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -25,18 +26,18 @@ describe("Home's nearest site card", () => {
 
   it("opens the site's details", async () => {
     await createSiteAt(1000);
-    const { user } = await renderApp(server);
+    await renderApp(server);
 
-    await user.press(await screen.findByRole('button', { name: /^Nearest open site/ }));
+    await pressButton(/^Nearest open site/);
 
     expect(await screen.findByRole('heading', { name: 'Near Depot' })).toBeOnTheScreen();
   });
 
   it('opens the receipt form at the site', async () => {
     await createSiteAt(20);
-    const { user } = await renderApp(server);
+    await renderApp(server);
 
-    await user.press(await screen.findByRole('button', { name: 'Get receipt' }));
+    await pressButton('Get receipt');
 
     expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
   });
@@ -44,18 +45,18 @@ describe("Home's nearest site card", () => {
   it('appears once location is allowed', async () => {
     await createSiteAt(1000);
     const deviceState = { locationPermission: 'undetermined' };
-    const { user } = await renderApp(server, { deviceState });
+    await renderApp(server, { deviceState });
 
-    await user.press(await screen.findByRole('button', { name: 'Use my location' }));
+    await pressButton('Use my location');
 
     expect(await screen.findByText('Near Depot')).toBeOnTheScreen();
   });
 
   it('offers the site search when location is denied', async () => {
     await createSiteAt(1000);
-    const { user } = await renderApp(server, { deviceState: { locationPermission: 'denied' } });
+    await renderApp(server, { deviceState: { locationPermission: 'denied' } });
 
-    await user.press(await screen.findByRole('button', { name: /^Find an open site/ }));
+    await pressButton(/^Find an open site/);
 
     expect(await screen.findByLabelText('Search sites')).toBeOnTheScreen();
   });

@@ -7,11 +7,11 @@ const server = setUpTestServer();
 
 test('signing out deletes the last shared PDF', async () => {
   const session = await server.call('createSignedInUser');
-  const { device, user } = await renderApp(server, { session, path: 'settings' });
+  const { device } = await renderApp(server, { session, path: 'settings' });
   await screen.findByRole('heading', { name: 'Settings' });
   await device.sharing.sharePdf({ url: `${server.url}/downloads/1`, fileName: 'receipt.pdf' });
 
-  await signOut(user);
+  await signOut();
 
   expect(device.sharing.sharedItems).toEqual([]);
 });

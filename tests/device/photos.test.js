@@ -109,14 +109,17 @@ describe('the photos adapter', () => {
     expect(await photos.pickFromGallery()).toEqual([]);
   });
 
-  it('deletes a file, and ignores one that is already gone', async () => {
+  it('deletes a file', async () => {
     ImagePicker.launchCameraAsync.mockResolvedValue(buildPickerResult(SMALL_SIZE));
     const [fileName] = await photos.pickFromCamera();
 
     await photos.deleteFile(fileName);
-    await photos.deleteFile(fileName);
 
     expect(await photos.listFileNames()).toEqual([]);
+  });
+
+  it('ignores the deletion of a file that does not exist', async () => {
+    await expect(photos.deleteFile('missing.jpg')).resolves.toBeUndefined();
   });
 
   it("returns the camera permission's status", async () => {

@@ -37,7 +37,7 @@ describe('Equipment requests', () => {
     expect(await screen.findByText('Canceled')).toBeOnTheScreen();
   });
 
-  it('explains a cancellation that an approval overtook', async () => {
+  it('explains a cancellation that conflicts with an approval', async () => {
     const { user, id, setDeviceState } = await openRequest();
     await setDeviceState({
       async interceptRequest(config, sendRequest) {

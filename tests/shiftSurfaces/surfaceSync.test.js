@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { setTimeout as delay } from 'node:timers/promises';
 import { WAREHOUSE_POSITION } from '../../dev/fakeGeolocation';
 import { refreshSessionUser } from '../../services/account';
 import { createClockAction } from '../../services/api/shifts';
@@ -56,7 +57,7 @@ describe('shift surfaces', () => {
     const { saveSession } = surfaces;
     jest.spyOn(surfaces, 'saveSession').mockImplementationOnce(async (session) => {
       await endSession('signed_out');
-      await new Promise((resolve) => setTimeout(resolve, 200));
+      await delay(200);
       await saveSession(session);
     });
 

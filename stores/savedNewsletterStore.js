@@ -1,4 +1,3 @@
-import { create } from 'zustand';
 import { createPersistedStore } from './createPersistedStore';
 
 /** `issuesById` holds each issue whose PDF is completely saved, with its `savedAt` timestamp. */
@@ -7,6 +6,3 @@ export const useSavedNewsletterStore = createPersistedStore({
   version: 1,
   initialState: { issuesById: {} },
 });
-
-/** Maps the id of each issue being downloaded to `{ progress, abortController }`. */
-export const useNewsletterDownloadStore = create(() => ({}));
