@@ -1,16 +1,10 @@
-import { fileURLToPath } from 'node:url';
 import nodemailer from 'nodemailer';
-import nunjucks from 'nunjucks';
-import { BRAND_COLORS, BRAND_NAME, LOGO_PNG } from '../brand.js';
+import { LOGO_PNG } from '../brand.js';
+import { renderTemplate } from '../renderTemplate.js';
 import { MailError } from './MailError.js';
 
 const SMTP_CONNECTION_TIMEOUT_MS = 8000;
 const SMTP_SOCKET_TIMEOUT_MS = 30_000;
-
-const templates = new nunjucks.Environment(
-  new nunjucks.FileSystemLoader(fileURLToPath(new URL('.', import.meta.url))),
-  { autoescape: true },
-);
 
 /**
  * The parts of a message, in the order they appear. All values are plain text.
@@ -80,11 +74,7 @@ export function createMailer({ smtpUrl, mailFrom }) {
         replyTo,
         subject,
         text: renderText(body),
-        html: templates.render('message.njk', {
-          ...body,
-          brandName: BRAND_NAME,
-          colors: BRAND_COLORS,
-        }),
+        html: renderTemplate('mail/message.njk', body),
         attachments: [
           ...attachments.map(({ fileName, ...file }) => ({ ...file, filename: fileName })),
           { cid: 'logo', filename: 'logo.png', content: LOGO_PNG },
