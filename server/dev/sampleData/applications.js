@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@respruce/rules';
 import { insertApplication } from '../../src/features/applications/queries.js';
-import { hashRequestBody } from '../../src/http/ownership.js';
+import { hashRequestBody } from '../../src/http/idempotency.js';
 
 const APPLICATIONS = [
   {

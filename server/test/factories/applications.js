@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { insertApplication } from '../../src/features/applications/queries.js';
-import { hashRequestBody } from '../../src/http/ownership.js';
+import { hashRequestBody } from '../../src/http/idempotency.js';
 
 export function createApplication(context, overrides = {}) {
   return insertApplication(context, {

@@ -5,7 +5,7 @@ import { hasIssuerDetails } from '../../features/organization/issuer.js';
 import { getOrganization } from '../../features/organization/queries.js';
 import { findReceipt } from '../../features/receipts/queries.js';
 import { issueReceipt } from '../../features/receipts/service.js';
-import { hashRequestBody } from '../../http/ownership.js';
+import { hashRequestBody } from '../../http/idempotency.js';
 import { fields } from '../forms/fields.js';
 import { FormError, submitForm } from '../forms/submitForm.js';
 import { createSectionRouter } from '../sectionRouter.js';

@@ -1,6 +1,6 @@
 import { normalizeDisplayName } from '@respruce/rules';
 import { runInTransaction } from '../../context.js';
-import { hashRequestBody } from '../../http/ownership.js';
+import { hashRequestBody } from '../../http/idempotency.js';
 import { ID_CONFLICT, Problem, STATUS_CONFLICT } from '../../http/problems.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { enqueueMessage } from '../../mail/jobs.js';

@@ -1,4 +1,4 @@
-import { assertSameRequest, hashRequestBody } from '../../http/ownership.js';
+import { assertSameRequest, hashRequestBody } from '../../http/idempotency.js';
 import { Problem, requireRecord, STATUS_CONFLICT } from '../../http/problems.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { getOrganization } from '../organization/queries.js';

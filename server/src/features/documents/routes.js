@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { getOwnerKey } from '../../http/ownership.js';
 import { requireRecord } from '../../http/problems.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { createDownloadLink } from '../downloads/service.js';
@@ -15,7 +16,7 @@ export function createDocumentRouter(context) {
   const router = Router();
 
   async function limitPdfRequests({ owner }, _response, next) {
-    await consumeRateLimit(context, PDF_LIMIT, owner.userId ?? owner.installationHash);
+    await consumeRateLimit(context, PDF_LIMIT, getOwnerKey(owner));
     next();
   }
 

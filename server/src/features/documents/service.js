@@ -1,6 +1,6 @@
 import { getLocalDate } from '@respruce/rules';
 import { runInTransaction } from '../../context.js';
-import { hashRequestBody } from '../../http/ownership.js';
+import { hashRequestBody } from '../../http/idempotency.js';
 import { Problem } from '../../http/problems.js';
 import { generateVerificationCode } from '../../secrets.js';
 import { getIssuer } from '../organization/issuer.js';

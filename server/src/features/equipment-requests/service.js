@@ -1,6 +1,6 @@
 import { EQUIPMENT_SOURCE_STATUSES, formatEquipmentItems } from '@respruce/rules';
 import { runInTransaction } from '../../context.js';
-import { assertSameRequest, hashRequestBody } from '../../http/ownership.js';
+import { assertSameRequest, hashRequestBody } from '../../http/idempotency.js';
 import { Problem, requireRecord, STATUS_CONFLICT } from '../../http/problems.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { notifyUser } from '../notifications/service.js';

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { getOwnerKey } from '../../http/ownership.js';
 import { requireRecord } from '../../http/problems.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { parseImageBody } from '../files/images.js';
@@ -13,7 +14,7 @@ export function createPhotoRouter(context) {
 
   async function limitUploads({ ip, owner }, _response, next) {
     await consumeRateLimit(context, IP_ADDRESS_LIMIT, ip);
-    await consumeRateLimit(context, OWNER_LIMIT, owner.userId ?? owner.installationHash);
+    await consumeRateLimit(context, OWNER_LIMIT, getOwnerKey(owner));
     next();
   }
 

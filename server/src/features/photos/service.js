@@ -1,6 +1,7 @@
 import { DAY_MS, PHOTO_MAX_SIDE_PIXELS } from '@respruce/rules';
 import { runInTransaction } from '../../context.js';
-import { assertSameRequest, getOwnerColumns, hashRequestBody } from '../../http/ownership.js';
+import { assertSameRequest, hashRequestBody } from '../../http/idempotency.js';
+import { getOwnerColumns } from '../../http/ownership.js';
 import { hashToken } from '../../secrets.js';
 import { reencodeImage } from '../files/images.js';
 import { deleteFile, insertFile } from '../files/queries.js';

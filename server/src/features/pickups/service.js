@@ -5,7 +5,8 @@ import {
   OPEN_PICKUP_STATUSES,
 } from '@respruce/rules';
 import { runInTransaction } from '../../context.js';
-import { assertSameRequest, getOwnerColumns, hashRequestBody } from '../../http/ownership.js';
+import { assertSameRequest, hashRequestBody } from '../../http/idempotency.js';
+import { getOwnerColumns, getOwnerKey } from '../../http/ownership.js';
 import { Problem } from '../../http/problems.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { parseEmail } from '../accounts/parseEmail.js';
@@ -58,7 +59,7 @@ async function storePickup(context, { owner, ipAddress }, body) {
   const { id, photos: photoIds, preferredDate } = body;
   const now = context.clock.now();
   await consumeRateLimit(context, IP_ADDRESS_LIMIT, ipAddress);
-  await consumeRateLimit(context, OWNER_LIMIT, owner.userId ?? owner.installationHash);
+  await consumeRateLimit(context, OWNER_LIMIT, getOwnerKey(owner));
   assertPreferredDate(preferredDate, now);
   const { precision, ...location } = await checkAddress(context, body.address);
   const row = {

@@ -5,7 +5,8 @@ import {
   RECEIPT_MAX_AGE_DAYS,
   RECEIPT_RADIUS_METERS,
 } from '@respruce/rules';
-import { assertSameRequest, hashRequestBody } from '../../http/ownership.js';
+import { assertSameRequest, hashRequestBody } from '../../http/idempotency.js';
+import { getOwnerKey } from '../../http/ownership.js';
 import { Problem } from '../../http/problems.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { listAcceptedCategories } from '../accepted-categories/queries.js';
@@ -70,7 +71,7 @@ async function issueSiteReceipt(context, { owner, ipAddress }, body) {
   const donatedAt = getDonatedAt(context, body);
   const location = await requireNearbyLocation(context, body, donatedAt);
   await assertKnownCategories(context, body.items);
-  await consumeRateLimit(context, OWNER_LIMIT, owner.userId ?? owner.installationHash);
+  await consumeRateLimit(context, OWNER_LIMIT, getOwnerKey(owner));
   await consumeRateLimit(context, RECIPIENT_LIMIT, normalizeEmail(body.email));
 
   return issueReceipt(context, {

@@ -8,7 +8,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '@respruce/rules';
-import { assertSameRequest, hashRequestBody } from '../../http/ownership.js';
+import { assertSameRequest, hashRequestBody } from '../../http/idempotency.js';
 import {
   ACCOUNT_CLOSED,
   INVALID_REQUEST,
