@@ -1,5 +1,6 @@
 import { normalizeDisplayName } from '@respruce/rules';
 import { runInTransaction } from '../../context.js';
+import { acquireAdvisoryLock } from '../../database/acquireAdvisoryLock.js';
 import { Problem, requireRecord, STATUS_CONFLICT } from '../../http/problems.js';
 import { enqueueMessage } from '../../mail/jobs.js';
 import { decideApplications, moveApplications } from '../applications/queries.js';
@@ -67,7 +68,7 @@ export async function inviteUser(context, person, options) {
 /** Throws last_staff_account if removing the staff rights of `userId` would leave no staff. */
 export async function assertNotLastStaff(transaction, userId) {
   // Without the lock, the last two staff accounts could remove each other at the same time.
-  await transaction.database.raw("select pg_advisory_xact_lock(hashtext('staff_accounts'))");
+  await acquireAdvisoryLock(transaction, 'staff_accounts');
   const staffIds = await listActiveStaffIds(transaction);
   if (staffIds.length === 1 && staffIds[0] === userId) {
     throw new Problem(LAST_STAFF_ACCOUNT, `user ${userId} is the only active staff account`);

@@ -1,15 +1,11 @@
+import { insertRowIfAbsent } from '../../database/rows.js';
+
 export function findApplication({ database }, id) {
   return database('applications').where({ id }).first();
 }
 
-/** Returns the new row, or undefined if an application with this id exists. */
-export async function insertApplication({ database }, application) {
-  const [row] = await database('applications')
-    .insert(application)
-    .onConflict('id')
-    .ignore()
-    .returning('*');
-  return row;
+export function insertApplication(context, application) {
+  return insertRowIfAbsent(context, 'applications', application);
 }
 
 /** Decides the submitted applications that match `conditions`, and returns them. */

@@ -1,3 +1,5 @@
+import { updateRow } from '../../database/rows.js';
+
 export function listFaqEntries({ database }) {
   return database('faqEntries').orderBy('sortOrder');
 }
@@ -11,9 +13,8 @@ export async function insertFaqEntry({ database }, entry) {
   return row;
 }
 
-export async function updateFaqEntry({ database }, id, changes) {
-  const [row] = await database('faqEntries').where({ id }).update(changes).returning('*');
-  return row;
+export function updateFaqEntry(context, id, changes) {
+  return updateRow(context, 'faqEntries', { id }, changes);
 }
 
 export function deleteFaqEntry({ database }, id) {

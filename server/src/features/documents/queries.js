@@ -1,3 +1,5 @@
+import { updateRow } from '../../database/rows.js';
+
 export function findDocument({ database }, conditions) {
   return database('documents').where(conditions).first();
 }
@@ -22,10 +24,8 @@ export async function insertDocument({ database }, document, recordIds) {
   return row;
 }
 
-/** Returns the updated row, or undefined if no document matches `conditions`. */
-export async function updateDocument({ database }, conditions, changes) {
-  const [row] = await database('documents').where(conditions).update(changes).returning('*');
-  return row;
+export function updateDocument(context, conditions, changes) {
+  return updateRow(context, 'documents', conditions, changes);
 }
 
 /** Lists the numbers of the documents that a change to `recordId` voided in `transaction`. */

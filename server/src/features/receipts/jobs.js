@@ -1,4 +1,5 @@
 import { runInTransaction } from '../../context.js';
+import { acquireAdvisoryLock } from '../../database/acquireAdvisoryLock.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { deliverMessage } from '../../mail/deliverMessage.js';
 import { buildReceiptMessage } from './content.js';
@@ -11,7 +12,7 @@ export function enqueueReceiptEmail(context, receiptId) {
 /** Records the outcome of one attempt, and returns the error if it failed. */
 async function attemptDelivery(transaction, id) {
   // Serializes a manual retry with an automatic one, so that the donor gets one e-mail.
-  await transaction.database.raw('select pg_advisory_xact_lock(hashtext(?))', [`receipt:${id}`]);
+  await acquireAdvisoryLock(transaction, `receipt:${id}`);
   const receipt = await findReceipt(transaction, id);
   if (receipt.emailStatus === 'sent' || receipt.voidedAt) return undefined;
 
