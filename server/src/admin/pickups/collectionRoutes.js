@@ -1,5 +1,6 @@
 import { DONOR_NAME_MAX_LENGTH, getLocalDate, OPEN_PICKUP_STATUSES } from '@respruce/rules';
 import { z } from 'zod';
+import { listCategoryNames } from '../../features/accepted-categories/queries.js';
 import {
   canUpdateCollection,
   completePickup,
@@ -8,7 +9,7 @@ import {
 import { requirePickup } from '../../features/pickups/queries.js';
 import { fields } from '../forms/fields.js';
 import { submitForm } from '../forms/submitForm.js';
-import { createItemLinesSchema, listCategoryNames } from '../receipts/itemLines.js';
+import { createItemLinesSchema } from '../receipts/itemLines.js';
 import { createSectionRouter } from '../sectionRouter.js';
 
 /** One form serves both. Completion may leave the donor unknown; issuing the receipt may not. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DONOR_NAME_MAX_LENGTH, formatLocalDate, getInstant, getLocalDate } from '@respruce/rules';
 import { z } from 'zod';
+import { listCategoryNames } from '../../features/accepted-categories/queries.js';
 import { hasIssuerDetails } from '../../features/organization/issuer.js';
 import { getOrganization } from '../../features/organization/queries.js';
 import { findReceipt } from '../../features/receipts/queries.js';
@@ -9,7 +10,7 @@ import { hashRequestBody } from '../../http/idempotency.js';
 import { fields } from '../forms/fields.js';
 import { FormError, submitForm } from '../forms/submitForm.js';
 import { createSectionRouter } from '../sectionRouter.js';
-import { createItemLinesSchema, listCategoryNames } from './itemLines.js';
+import { createItemLinesSchema } from './itemLines.js';
 import { listSiteOptions } from './sites.js';
 
 function createReceiptSchema({ siteOptions, categoryNames }) {

@@ -5,12 +5,7 @@ import {
   RECEIPT_MAX_QUANTITY,
 } from '@respruce/rules';
 import { z } from 'zod';
-import { listAcceptedCategories } from '../../features/accepted-categories/queries.js';
 import { fields } from '../forms/fields.js';
-
-export async function listCategoryNames(context) {
-  return (await listAcceptedCategories(context)).map(({ name }) => name);
-}
 
 /** Validates the `items` field of the editor in itemLines.njk, giving a receipt's items. */
 export function createItemLinesSchema(categoryNames) {

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { renderReceiptFile } from '../../features/receipts/content.js';
 import { findReceipt } from '../../features/receipts/queries.js';
 import { resendReceipt, voidReceipt } from '../../features/receipts/service.js';
+import { enqueueVoidNotice } from '../../features/receipts/voidNotice.js';
 import { requireRecord } from '../../http/problems.js';
-import { enqueueMessage } from '../../mail/jobs.js';
 import { listRecordHistory } from '../audit/queries.js';
 import { fields } from '../forms/fields.js';
 import { submitForm } from '../forms/submitForm.js';
@@ -17,17 +17,6 @@ import { selectReceipts } from './queries.js';
 const LABELS = { status: RECEIPT_STATUS_LABELS, source: RECEIPT_SOURCE_LABELS };
 const RESEND_SCHEMA = z.object({ email: fields.email() });
 const VOID_SCHEMA = z.object({ reason: fields.text(500) });
-
-function buildVoidMessage({ email, number, donorName, voidReason }) {
-  return {
-    to: email,
-    subject: `Donation receipt ${number} is void`,
-    paragraphs: [
-      `Hello, ${donorName}. We have voided receipt ${number}, so please don't use it for your taxes. If this is a surprise, reply to this e-mail.`,
-    ],
-    details: [{ label: 'Reason', value: voidReason }],
-  };
-}
 
 export function createReceiptAdminRouter(context) {
   const router = createSectionRouter();
@@ -84,7 +73,7 @@ export function createReceiptAdminRouter(context) {
       renderForm: (voidForm) => renderReceipt(response, id, { voidForm }),
       async save(transaction, { reason }) {
         const receipt = await voidReceipt(transaction, id, reason);
-        await enqueueMessage(transaction, buildVoidMessage(receipt));
+        await enqueueVoidNotice(transaction, receipt);
         return { summary: `Voided receipt ${number}`, note: reason, path: `/admin/receipts/${id}` };
       },
     });

@@ -3,3 +3,7 @@ export function listAcceptedCategories({ database }) {
     .orderBy(['sortOrder', 'name'])
     .select('id', 'name', 'section', 'icon', 'summary', 'status', 'note', 'keywords');
 }
+
+export async function listCategoryNames(context) {
+  return (await listAcceptedCategories(context)).map(({ name }) => name);
+}

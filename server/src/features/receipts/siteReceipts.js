@@ -9,7 +9,7 @@ import { assertSameRequest, hashRequestBody } from '../../http/idempotency.js';
 import { getOwnerKey } from '../../http/ownership.js';
 import { Problem } from '../../http/problems.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
-import { listAcceptedCategories } from '../accepted-categories/queries.js';
+import { listCategoryNames } from '../accepted-categories/queries.js';
 import { findLocation } from '../locations/queries.js';
 import {
   DONATION_TOO_OLD,
@@ -45,7 +45,7 @@ async function requireNearbyLocation(context, { locationId, lat, lng }, donatedA
 }
 
 async function assertKnownCategories(context, items) {
-  const categoryNames = (await listAcceptedCategories(context)).map(({ name }) => name);
+  const categoryNames = await listCategoryNames(context);
   const unknownItem = items.find(({ category }) => !categoryNames.includes(category));
   if (unknownItem) {
     throw new Problem(
