@@ -80,8 +80,7 @@ a:hover {
 }
 
 .caption,
-.text-secondary,
-.text-muted {
+.text-secondary {
   color: var(--secondaryText) !important;
 }
 

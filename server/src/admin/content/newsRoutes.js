@@ -7,13 +7,13 @@ import {
   unpublishNewsPost,
 } from '../../features/news/service.js';
 import { requireRecord } from '../../http/problems.js';
+import { describeNotified } from '../audit/describeNotified.js';
 import { listRecordHistory } from '../audit/queries.js';
 import { submitForm } from '../forms/submitForm.js';
 import { readFilters } from '../lists/filters.js';
 import { fetchListPage } from '../lists/paging.js';
 import { createSectionRouter } from '../sectionRouter.js';
 import { COVER_PROBLEM_FIELDS, readCoverChange } from './coverFields.js';
-import { describeNotified } from './describeNotified.js';
 import { NEWS_POST_SCHEMA } from './newsSchemas.js';
 import { selectNewsPosts } from './queries.js';
 

@@ -8,8 +8,8 @@ import {
   saveEvent,
 } from '../../features/events/service.js';
 import { requireRecord } from '../../http/problems.js';
+import { describeNotified } from '../audit/describeNotified.js';
 import { listRecordHistory } from '../audit/queries.js';
-import { describeNotified } from '../content/describeNotified.js';
 import { formatCoordinates } from '../forms/coordinates.js';
 import { submitForm } from '../forms/submitForm.js';
 import { readFilters } from '../lists/filters.js';

@@ -17,8 +17,8 @@ import { getRuleProblemType } from '../../features/shifts/problems.js';
 import { addShifts } from '../../features/shifts/staffChanges.js';
 import { fields } from '../forms/fields.js';
 import { FormError, parseFields } from '../forms/submitForm.js';
-import { EMAIL_COLUMN, loadUsersByEmail } from './people.js';
-import { createDuplicateDetector } from './planImport.js';
+import { createDuplicateDetector } from './createDuplicateDetector.js';
+import { EMAIL_COLUMN, loadUsersByEmail } from './emailColumn.js';
 import { isAmbiguousTimeRange, parseTimeCell } from './timeCells.js';
 
 const COLUMNS = [

@@ -7,8 +7,8 @@ import { findExactCoordinates } from '../forms/resolveCoordinates.js';
 import { getActivationErrors } from '../locations/getActivationErrors.js';
 import { saveLocation } from '../locations/queries.js';
 import { WEEKDAY_NAMES } from '../locations/weeklyHours.js';
+import { createDuplicateDetector } from './createDuplicateDetector.js';
 import { createLocationParser, LOCATION_COLUMNS } from './locationCells.js';
-import { createDuplicateDetector } from './planImport.js';
 
 /** Identifies a site whatever its case, abbreviations, state and ZIP code. */
 function getLocationKey({ name, address }) {

@@ -1,18 +1,11 @@
-import { DISPLAY_NAME_MAX_LENGTH, normalizeEmail, USER_ROLE_LABELS } from '@respruce/rules';
+import { DISPLAY_NAME_MAX_LENGTH, USER_ROLE_LABELS } from '@respruce/rules';
 import { z } from 'zod';
 import { splitIntoBatches } from '../../database/splitIntoBatches.js';
-import { selectUsers } from '../../features/accounts/queries.js';
 import { inviteUsers } from '../../features/accounts/service.js';
 import { fields } from '../forms/fields.js';
 import { parseFields } from '../forms/submitForm.js';
-import { createDuplicateDetector } from './planImport.js';
-
-export const EMAIL_COLUMN = {
-  key: 'email',
-  label: 'E-mail',
-  aliases: ['E-mail address'],
-  example: 'robin@example.org',
-};
+import { createDuplicateDetector } from './createDuplicateDetector.js';
+import { EMAIL_COLUMN, loadUsersByEmail } from './emailColumn.js';
 
 const COLUMNS = [
   {
@@ -44,15 +37,6 @@ const ROW_SCHEMA = z.object({
   email: fields.email(),
   role: z.enum(Object.keys(USER_ROLE_LABELS), 'Write Volunteer, Member or Staff.'),
 });
-
-/** Returns a Map from e-mail address to user, for the accounts that `rows` name. */
-export async function loadUsersByEmail(context, rows) {
-  const emails = [...new Set(rows.map(({ values }) => normalizeEmail(values.email)))];
-  const users = await selectUsers(context)
-    .whereRaw('email = any(?)', [emails])
-    .select('id', 'email', 'displayName');
-  return new Map(users.map((user) => [user.email, user]));
-}
 
 function parsePerson({ name, lastName, email, role }) {
   const fullName = name.endsWith(` ${lastName}`) ? name : `${name} ${lastName}`;

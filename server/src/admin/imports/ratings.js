@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { isDateTime } from '../../http/requestValidation.js';
 import { fields } from '../forms/fields.js';
 import { parseFields } from '../forms/submitForm.js';
-import { createDuplicateDetector } from './planImport.js';
+import { createDuplicateDetector } from './createDuplicateDetector.js';
 
 const RATING_MESSAGE = 'Use a number from 1 to 5.';
 const COUNT_MESSAGE = 'Use a whole number, 0 or more.';

@@ -8,14 +8,18 @@ const QUEUE_ORDER = `
   case when status in ('submitted', 'scheduled') then pickup_date end,
   serial_number desc`;
 
-const NEEDS_RECEIPT = { status: 'completed', receiptId: null, anonymizedAt: null };
+export const NEEDS_RECEIPT_CONDITIONS = {
+  status: 'completed',
+  receiptId: null,
+  anonymizedAt: null,
+};
 
 export function selectPickupQueue(context, { q, status, precision, from, to }) {
   const query = selectPickups(context)
     .where(matchSearch(['searchText'], q))
     .where(matchDateRange('pickupDate', { from, to }))
     .orderByRaw(QUEUE_ORDER);
-  if (status) query.where(status === 'needs_receipt' ? NEEDS_RECEIPT : { status });
+  if (status) query.where(status === 'needs_receipt' ? NEEDS_RECEIPT_CONDITIONS : { status });
   if (precision) query.where({ addressPrecision: precision });
   return query;
 }

@@ -6,7 +6,7 @@ import { getQueryText, readFilters } from '../lists/filters.js';
 import { fetchListPage } from '../lists/paging.js';
 import { createSectionRouter } from '../sectionRouter.js';
 import { createEntrySchema, ENTRY_PROBLEM_FIELDS, listRoleOptions } from './entryForm.js';
-import { requirePerson, selectPeople } from './queries.js';
+import { requirePerson, selectPersonOptions } from './queries.js';
 
 export function createAddShiftRouter(context) {
   const router = createSectionRouter('userId');
@@ -22,7 +22,7 @@ export function createAddShiftRouter(context) {
       return;
     }
     const filters = readFilters(request);
-    const page = await fetchListPage(request, selectPeople(context, filters.q));
+    const page = await fetchListPage(request, selectPersonOptions(context, filters.q));
     response.render('shifts/choosePerson', { filters, page });
   });
 

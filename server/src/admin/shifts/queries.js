@@ -1,3 +1,4 @@
+import { selectUsers } from '../../features/accounts/queries.js';
 import { requireRecord } from '../../http/problems.js';
 import { isUuid } from '../../http/requestValidation.js';
 import { matchInstantRange, matchSearch } from '../lists/filters.js';
@@ -33,10 +34,9 @@ export function selectCorrections(context, { status, ...filters }) {
     .orderBy(['correctionRequests.createdAt', 'correctionRequests.id']);
 }
 
-export function selectPeople({ database }, searchText) {
-  return database('users')
+export function selectPersonOptions(context, searchText) {
+  return selectUsers(context)
     .select('id', 'displayName', 'email')
-    .whereNull('deletedAt')
     .where(matchPerson(searchText))
     .orderBy(['displayName', 'id']);
 }

@@ -1,5 +1,6 @@
 import { DAY_MS, formatCount, getLocalDate } from '@respruce/rules';
 import { listPickupsAwaitingCertificate } from '../documents/queries.js';
+import { NEEDS_RECEIPT_CONDITIONS } from '../pickups/queries.js';
 
 // Counting stops here, so that a long backlog does not slow every page.
 const MAX_SHOWN_COUNT = 99;
@@ -41,7 +42,7 @@ const QUEUES = [
     sinceColumn: 'completedDate',
     selectRecords: ({ database, clock }) =>
       database('pickups')
-        .where({ status: 'completed', receiptId: null, anonymizedAt: null })
+        .where(NEEDS_RECEIPT_CONDITIONS)
         .where('completedDate', '>', getLocalDate(clock.now() - RECEIPT_REMINDER_DAYS * DAY_MS)),
   },
   {
