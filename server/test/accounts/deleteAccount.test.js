@@ -13,7 +13,7 @@ import { createPickup } from '../factories/pickups.js';
 import { createReceipt } from '../factories/receipts.js';
 import { createCorrectionRequest, createShift } from '../factories/shifts.js';
 import { createApiSession, createSignedInUser, createUser } from '../factories/users.js';
-import { buildPhoto } from '../support/pickupRequests.js';
+import { buildPhoto } from '../support/buildPhoto.js';
 import { findTablesContaining } from '../support/searchDatabase.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { receiveSignInCode } from '../support/signInRequests.js';

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { closeAccount, replaceBadge } from '../../src/features/accounts/service.js';
 import { createSignedInUser, createUser } from '../factories/users.js';
+import { buildPhoto } from '../support/buildPhoto.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = setUpTestServer();
@@ -12,10 +13,9 @@ async function scanCode(code) {
 }
 
 function buildCameraPhoto() {
-  return sharp({ create: { width: 1600, height: 1200, channels: 3, background: 'teal' } })
+  return buildPhoto({ width: 1600, height: 1200 })
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '43/1 40/1 37/1' } })
-    .jpeg()
     .toBuffer();
 }
 

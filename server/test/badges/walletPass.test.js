@@ -11,7 +11,7 @@ import { loadPassSigner } from '../../src/features/badges/passSigner.js';
 import { setBadgePhoto } from '../../src/features/badges/photos.js';
 import { completeOrganization, WAREHOUSE_POSITION } from '../factories/organization.js';
 import { createSignedInUser } from '../factories/users.js';
-import { buildPhoto } from '../support/pickupRequests.js';
+import { buildPhoto } from '../support/buildPhoto.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const environment = createPassEnvironment();

@@ -3,7 +3,8 @@ import { uploadPhoto } from '../../src/features/photos/service.js';
 import { findPickup, updatePickup } from '../../src/features/pickups/queries.js';
 import { requestPickup } from '../../src/features/pickups/service.js';
 import { generateToken, hashToken } from '../../src/secrets.js';
-import { buildPhoto, buildPickupRequest } from '../support/pickupRequests.js';
+import { buildPhoto } from '../support/buildPhoto.js';
+import { buildPickupRequest } from '../support/pickupRequests.js';
 
 /**
  * Requests a pickup with one photo as `userId`, or as the guest with `installationToken`, then sets

@@ -6,8 +6,8 @@ import { setBadgePhoto } from '../../src/features/badges/photos.js';
 import { hashPassword } from '../../src/features/sessions/passwords.js';
 import { createSessionToken } from '../../src/features/sessions/tokens.js';
 import { generateToken } from '../../src/secrets.js';
+import { buildPhoto } from '../support/buildPhoto.js';
 import { insertRow } from '../support/insertRow.js';
-import { buildPhoto } from '../support/pickupRequests.js';
 
 export { closeAccount, replaceBadge } from '../../src/features/accounts/service.js';
 export { createSessionToken };

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createPickup } from '../factories/pickups.js';
 import { buildGuest, createSignedInUser } from '../factories/users.js';
-import { buildPhoto } from '../support/pickupRequests.js';
+import { buildPhoto } from '../support/buildPhoto.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = setUpTestServer();

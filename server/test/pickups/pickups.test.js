@@ -3,7 +3,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { deletePickupData } from '../../src/features/pickups/service.js';
 import { createPickup } from '../factories/pickups.js';
 import { buildGuest, createSignedInUser } from '../factories/users.js';
-import { buildPhoto, buildPickupRequest } from '../support/pickupRequests.js';
+import { buildPhoto } from '../support/buildPhoto.js';
+import { buildPickupRequest } from '../support/pickupRequests.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = setUpTestServer();

@@ -2,7 +2,7 @@ import { beforeEach } from 'vitest';
 import { setNotificationPreferences } from '../factories/notifications.js';
 import { createUser } from '../factories/users.js';
 import { signInAsStaff } from './adminClient.js';
-import { buildPhoto } from './pickupRequests.js';
+import { buildPhoto } from './buildPhoto.js';
 import { setUpTestServer } from './setUpTestServer.js';
 
 /** Before each test, signs in `staff`, who has opted out of content, and creates `subscriber`. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { issueSignInCode } from '../../../src/features/sessions/codes.js';
 import { createNotification, setNotificationPreferences } from '../../factories/notifications.js';
 import { createUser } from '../../factories/users.js';
-import { buildPhoto } from '../pickupRequests.js';
+import { buildPhoto } from '../buildPhoto.js';
 import { buildEmptyRequest, buildPageRequest } from './requestParts.js';
 
 const PASSWORD = 'a long test passphrase';

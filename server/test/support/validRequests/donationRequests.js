@@ -7,8 +7,9 @@ import { uploadPhoto } from '../../../src/features/photos/service.js';
 import { createLocation } from '../../factories/locations.js';
 import { createPickup } from '../../factories/pickups.js';
 import { createReceipt } from '../../factories/receipts.js';
+import { buildPhoto } from '../buildPhoto.js';
 import { buildDrives } from '../documents.js';
-import { buildPhoto, buildPickupRequest } from '../pickupRequests.js';
+import { buildPickupRequest } from '../pickupRequests.js';
 import { buildReceiptRequest } from '../receiptRequests.js';
 import { buildEmptyRequest, buildPageRequest, createIdRequestBuilder } from './requestParts.js';
 
