@@ -42,6 +42,14 @@ describe('videos', () => {
     expect(await getPublicItems('/videos')).toMatchObject([{ title: VIDEO.title, publishedAt }]);
   });
 
+  it('asks before deleting a video', async () => {
+    await createVideo(server, { id: RECORD_ID, title: VIDEO.title });
+
+    const { text: html } = await staff.get(VIDEO_PATH);
+
+    expect(html).toContain('data-confirm="Delete “A rotary phone”? This cannot be undone."');
+  });
+
   it('deletes a video', async () => {
     await createVideo(server, { id: RECORD_ID });
 
