@@ -4,7 +4,7 @@ import { stemmer } from 'stemmer';
 export const ITEM_SLOT = '{item}';
 export const LOCATION_SLOT = '{place}';
 export const DAY_SLOT = '{day}';
-export const TIME_SLOT = '{time}';
+const TIME_SLOT = '{time}';
 
 export const SEPARATOR = ',';
 
