@@ -23,7 +23,7 @@ export default function ScreenTitle({ title, subtitle, action, onBack }) {
           variant="title"
           color="onHeader"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.3}
         >
           {title}
         </Text>

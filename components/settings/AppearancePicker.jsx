@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
+import { useLayout } from '../../hooks/useLayout';
 import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
 import { darkTheme, lightTheme, radii, spacing } from '../../styles/theme';
 import { Grid } from '../ui';
@@ -43,9 +44,10 @@ function ThemePreview({ themes }) {
 
 export default function AppearancePicker() {
   const appearance = useSettingsStore((state) => state.appearance);
+  const { isNarrow } = useLayout();
   return (
     <View role="radiogroup" aria-label="Appearance" style={styles.picker}>
-      <Grid columnCount={APPEARANCES.length}>
+      <Grid columnCount={isNarrow ? 2 : APPEARANCES.length}>
         {APPEARANCES.map(({ value, label, themes }) => (
           <OptionTile
             key={value}

@@ -64,7 +64,7 @@ export default function WalkthroughScreen() {
         onScroll={(event) => setCardIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
       >
         {CARDS.map(({ Illustration, title, message }, index) => (
-          <View key={title} aria-hidden={index !== cardIndex} style={{ width }}>
+          <View key={title} aria-hidden={index !== cardIndex} style={[styles.page, { width }]}>
             <ScrollView contentContainerStyle={styles.card}>
               <Illustration size={Math.min(width * 0.78, height * 0.42)} />
               <View style={styles.text}>
@@ -102,6 +102,7 @@ export default function WalkthroughScreen() {
 const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   skip: { alignSelf: 'flex-end', marginRight: spacing.xs },
+  page: { flexGrow: 1, flexShrink: 1 },
   card: {
     flexGrow: 1,
     alignItems: 'center',
