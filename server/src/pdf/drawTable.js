@@ -1,5 +1,5 @@
 import { BRAND_COLORS } from '../brand.js';
-import { drawRule, ensureSpace, PAGE } from './styles.js';
+import { drawRule, ensureSpace, PAGE } from './page.js';
 import { layOutText } from './text.js';
 
 const CELL_PADDING = { x: 6, y: 5 };

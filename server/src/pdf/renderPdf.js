@@ -5,7 +5,8 @@ import { getVerificationFormUrl, getVerificationUrl } from '../features/verifica
 import { drawQrCode } from './drawQrCode.js';
 import { drawTable } from './drawTable.js';
 import { BOLD_FONT, REGULAR_FONT } from './fonts.js';
-import { drawRule, ensureSpace, PAGE, VOID_COLOR } from './styles.js';
+import { drawRule, ensureSpace, PAGE } from './page.js';
+import { VOID_COLOR } from './styles.js';
 import { layOutText } from './text.js';
 
 const LOGO_SIZE = 42;

@@ -1,9 +1,6 @@
 import { BRAND_COLORS } from '../brand.js';
 import { BOLD_FONT, REGULAR_FONT } from './fonts.js';
 
-// US Letter, in points.
-export const PAGE = { left: 54, top: 54, contentWidth: 504, bottomMargin: 76, footerTop: 736 };
-
 export const VOID_COLOR = '#B42318';
 
 export const TEXT_STYLES = {
@@ -18,18 +15,3 @@ export const TEXT_STYLES = {
   tableCell: { font: REGULAR_FONT, size: 9, lineHeight: 12, color: BRAND_COLORS.text },
   tableTotal: { font: BOLD_FONT, size: 9, lineHeight: 12, color: BRAND_COLORS.text },
 };
-
-/** Starts a new page unless `height` points remain on this one. Returns whether it did. */
-export function ensureSpace(pdf, height) {
-  const needsNewPage = pdf.y + height > pdf.page.maxY();
-  if (needsNewPage) pdf.addPage();
-  return needsNewPage;
-}
-
-export function drawRule(pdf, y, color = BRAND_COLORS.border, lineWidth = 0.75) {
-  pdf
-    .moveTo(PAGE.left, y)
-    .lineTo(PAGE.left + PAGE.contentWidth, y)
-    .lineWidth(lineWidth)
-    .stroke(color);
-}

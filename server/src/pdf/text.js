@@ -1,6 +1,7 @@
 // pdfkit measures and wraps a text in one font, so text that needs a fallback font is wrapped here.
 import { findFont, toPrintableText } from './fonts.js';
-import { PAGE, TEXT_STYLES } from './styles.js';
+import { PAGE } from './page.js';
+import { TEXT_STYLES } from './styles.js';
 
 const RIGHT_TO_LEFT_PHRASE =
   /([\p{scx=Arabic}\p{scx=Hebrew}]+(?: [\p{scx=Arabic}\p{scx=Hebrew}]+)*)/u;
