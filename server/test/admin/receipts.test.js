@@ -43,15 +43,21 @@ describe('the receipt list', () => {
     expect(await staff.getText('/admin/receipts?q=%25')).toContain('Nothing matches');
   });
 
-  it('shows the 26th receipt on the second page, with the filters kept', async () => {
+  it('puts the 26th receipt on the second page', async () => {
     const oldestReceipt = await createReceipt(server);
     await Promise.all(Array.from({ length: 25 }, () => createReceipt(server)));
 
-    const firstPage = await staff.get('/admin/receipts?q=alex');
-    const secondPageText = await staff.getText('/admin/receipts?q=alex&page=2');
+    const text = await staff.getText('/admin/receipts?q=alex&page=2');
 
-    expect(firstPage.text).toContain('href="?q=alex&amp;page=2"');
-    expect(secondPageText.match(/R-\d+/g)).toEqual([oldestReceipt.number]);
+    expect(text.match(/R-\d+/g)).toEqual([oldestReceipt.number]);
+  });
+
+  it('keeps the filters in the link to the next page', async () => {
+    await Promise.all(Array.from({ length: 26 }, () => createReceipt(server)));
+
+    const response = await staff.get('/admin/receipts?q=alex');
+
+    expect(response.text).toContain('href="?q=alex&amp;page=2"');
   });
 });
 

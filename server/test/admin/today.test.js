@@ -40,18 +40,18 @@ it('lists only the records that wait for staff', async () => {
   expect(text).not.toContain('equipment request');
 });
 
-it('lists what a completed pickup still needs', async () => {
-  await createPickup(server, {
-    status: 'completed',
-    completedDate: '2027-01-07',
-    wantsCertificate: true,
-  });
+it.each(['1 pickup without a receipt Waiting since January 7', '1 certificate to issue'])(
+  'lists "%s" for a completed pickup',
+  async (expectedText) => {
+    await createPickup(server, {
+      status: 'completed',
+      completedDate: '2027-01-07',
+      wantsCertificate: true,
+    });
 
-  const text = await staff.getText('/admin/');
-
-  expect(text).toContain('1 pickup without a receipt Waiting since January 7');
-  expect(text).toContain('1 certificate to issue');
-});
+    expect(await staff.getText('/admin/')).toContain(expectedText);
+  },
+);
 
 it('shows who is on shift', async () => {
   await createShift(server, staff.user.id, { clockIn: '2027-01-08T09:00:00-05:00' });

@@ -37,7 +37,7 @@ async function buildUserCalls() {
 }
 
 /** Retries a network error or a 5xx on the other instance, as the app behind a balancer does. */
-async function callUntilAnswered(instances, [operationId, request]) {
+async function callWithRetries(instances, [operationId, request]) {
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
     const { url } = instances[attemptIndex % instances.length];
     const response = await callOperation(url, operationId, request).catch(() => null);
@@ -53,7 +53,7 @@ async function sendUserCalls(instances, calls, userIndex) {
   await sleep(userIndex * USER_START_INTERVAL_MS);
   const orderedInstances = userIndex % 2 === 0 ? instances : instances.toReversed();
   const statuses = [];
-  for (const call of calls) statuses.push(await callUntilAnswered(orderedInstances, call));
+  for (const call of calls) statuses.push(await callWithRetries(orderedInstances, call));
   return statuses;
 }
 
@@ -61,8 +61,8 @@ async function countRows(table, conditions = {}) {
   return (await fixture.database(table).where(conditions).count().first()).count;
 }
 
-async function cutDatabaseConnections() {
-  for (let cutIndex = 0; cutIndex < 10; cutIndex += 1) {
+async function terminateDatabaseConnections() {
+  for (let roundIndex = 0; roundIndex < 10; roundIndex += 1) {
     await fixture.database.raw(
       `select pg_terminate_backend(pid) from pg_stat_activity
        where datname = current_database() and application_name = ?`,
@@ -101,12 +101,12 @@ async function waitUntilReceiptsAreSent() {
 describe('two instances on one database', { timeout: 180_000 }, () => {
   it.each([
     ['one instance is killed', ([instance]) => instance.stop('SIGKILL')],
-    ['the database connections are cut', cutDatabaseConnections],
+    ['the database connections are cut', terminateDatabaseConnections],
     ['SMTP goes down', interruptSmtp],
     [
       'all three happen together',
       ([instance]) =>
-        Promise.all([instance.stop('SIGKILL'), cutDatabaseConnections(), interruptSmtp()]),
+        Promise.all([instance.stop('SIGKILL'), terminateDatabaseConnections(), interruptSmtp()]),
     ],
   ])('apply every request exactly once when %s', async (_description, injectFault) => {
     await completeOrganization(fixture);

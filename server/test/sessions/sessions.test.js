@@ -101,13 +101,20 @@ describe('a session', () => {
     expect(await server.database('sessions')).toMatchObject([{ userId: user.id }]);
   });
 
-  it("is revoked by sign-out, which leaves the user's other sessions", async () => {
+  it('is revoked by sign-out', async () => {
+    const { headers } = await createSignedInUser(server);
+
+    await server.api.delete('/sessions/current').set(headers).expect(204);
+
+    await getAccount(headers).expect(401);
+  });
+
+  it("stays valid when another of the user's sessions signs out", async () => {
     const { headers } = await createSignedInUser(server, CREDENTIALS);
     const { body: otherSession } = await postSession(server, CREDENTIALS);
 
     await server.api.delete('/sessions/current').set(headers).expect(204);
 
-    await getAccount(headers).expect(401);
     await getAccount({ Authorization: `Bearer ${otherSession.token}` }).expect(200);
   });
 

@@ -52,7 +52,18 @@ describe('deleting an account', () => {
     expect(await server.database('shifts')).toMatchObject([
       { netMinutes: 180, inLat: null, inLng: null, outLat: null, outLng: null },
     ]);
-    expect(await server.database('clockActions').whereNotNull('requestHash')).toEqual([]);
+  });
+
+  it('clears the request hash of each clock action', async () => {
+    await postClockAction(
+      server,
+      volunteer,
+      buildClockOut(clockIn.shiftId, getTestInstant('12:00')),
+    );
+
+    await deleteAccountAt('13:00');
+
+    expect(await server.database('clockActions').pluck('requestHash')).toEqual([null, null]);
   });
 
   it('removes its correction requests', async () => {
