@@ -40,7 +40,10 @@ function configureConnection(connection, done) {
   connection.query('set random_page_cost = 1.1', (error) => done(error, connection));
 }
 
-/** Identifiers are camelCase in JavaScript and snake_case in SQL, including raw SQL. */
+/**
+ * Identifiers are camelCase in JavaScript and snake_case in SQL, including raw SQL. `pluck` reads
+ * rows before they are converted, so it takes the snake_case name.
+ */
 export function buildKnexConfig(databaseUrl) {
   return {
     client: 'pg',

@@ -63,7 +63,10 @@ describe('deleting an account', () => {
 
     await deleteAccountAt('13:00');
 
-    expect(await server.database('clockActions').pluck('requestHash')).toEqual([null, null]);
+    expect(await server.database('clockActions').select('requestHash')).toEqual([
+      { requestHash: null },
+      { requestHash: null },
+    ]);
   });
 
   it('removes its correction requests', async () => {
