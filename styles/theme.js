@@ -32,7 +32,6 @@ const fixedColors = {
   headerControl: 'rgba(255, 255, 255, 0.16)',
   logoCircuit: '#F4B183',
   logoCircuitOnHeader: '#C2622D',
-  scrim: 'rgba(6, 16, 12, 0.6)',
   black: '#000000',
   white: '#FFFFFF',
   userPosition: '#2563EB',
@@ -42,6 +41,7 @@ export const lightTheme = {
   isDark: false,
   colors: {
     ...fixedColors,
+    scrim: 'rgba(6, 16, 12, 0.6)',
     primary: '#047857',
     onPrimary: '#FFFFFF',
     primaryMuted: '#A7E3C7',
@@ -77,6 +77,7 @@ export const darkTheme = {
   isDark: true,
   colors: {
     ...fixedColors,
+    scrim: 'rgba(0, 0, 0, 0.75)',
     primary: '#4ADEA5',
     onPrimary: '#052E20',
     primaryMuted: '#22624A',

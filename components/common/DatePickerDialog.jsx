@@ -1,7 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
-import { spacing } from '../../styles/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { spacing, typography } from '../../styles/theme';
 import { Dialog, IconButton, Text } from '../ui';
 
 registerTranslation('en', en);
@@ -21,6 +23,12 @@ export default function DatePickerDialog({
   onConfirm,
   onCancel,
 }) {
+  // The library draws days in bodySmall, and the month in onSurfaceVariant at 70% opacity.
+  const calendarTheme = useTheme({
+    fonts: { bodySmall: typography.body, titleSmall: typography.label },
+    colors: { onSurfaceVariant: useAppTheme().colors.text },
+  });
+
   if (!isVisible) return null;
   return (
     <Dialog maxWidth={350} sideMargin={0} onDismiss={onCancel}>
@@ -31,13 +39,15 @@ export default function DatePickerDialog({
         <IconButton icon="close" label="Close calendar" onPress={onCancel} />
       </View>
       <View testID="calendar" style={styles.calendar}>
-        <Calendar
-          locale="en"
-          mode="single"
-          date={toPhoneDate(value)}
-          validRange={{ startDate: toPhoneDate(minDate), endDate: toPhoneDate(maxDate) }}
-          onChange={({ date }) => onConfirm(lightFormat(date, 'yyyy-MM-dd'))}
-        />
+        <ThemeProvider theme={calendarTheme}>
+          <Calendar
+            locale="en"
+            mode="single"
+            date={toPhoneDate(value)}
+            validRange={{ startDate: toPhoneDate(minDate), endDate: toPhoneDate(maxDate) }}
+            onChange={({ date }) => onConfirm(lightFormat(date, 'yyyy-MM-dd'))}
+          />
+        </ThemeProvider>
       </View>
     </Dialog>
   );

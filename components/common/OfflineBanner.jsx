@@ -6,21 +6,19 @@ import { formatAge } from '../../utils/formatAge';
 import { Icon, SpringPressable, Text } from '../ui';
 
 /** Says that `query` shows cached data, and how old that data is. */
-export default function OfflineBanner({ query, style }) {
+export default function OfflineBanner({ query }) {
   const color = useAppTheme().tints.warning.text;
   const styles = useStyles(createStyles);
   const now = useNow();
   return (
-    <View aria-live="polite" style={[styles.banner, style]}>
+    <View aria-live="polite" style={styles.banner}>
       <Icon name="cloud-off-outline" size={18} color={color} />
-      <View style={styles.text}>
+      <Text variant="caption" color={color} style={styles.text}>
         <Text variant="captionBold" color={color}>
           Offline
         </Text>
-        <Text variant="caption" color={color}>
-          · updated {formatAge(query.dataUpdatedAt, now)}
-        </Text>
-      </View>
+        {` · updated ${formatAge(query.dataUpdatedAt, now)}`}
+      </Text>
       <SpringPressable
         aria-label="Retry"
         aria-busy={query.isFetching}
@@ -43,12 +41,11 @@ const createStyles = ({ tints }) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     paddingLeft: spacing.md,
     borderRadius: radii.input,
     backgroundColor: tints.warning.fill,
   },
-  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  text: { flex: 1, marginLeft: spacing.sm, paddingVertical: spacing.xs },
   retry: {
     minWidth: 60,
     minHeight: sizes.touchTarget,

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { isPermanentFailure } from '../../services/api/ApiError';
-import { spacing } from '../../styles/theme';
+import { sizes, spacing } from '../../styles/theme';
 import { FadeInView } from '../ui';
 import ErrorState from './ErrorState';
 import ListSkeleton from './ListSkeleton';
@@ -10,9 +10,14 @@ import ScreenScrollView from './ScreenScrollView';
 /**
  * Shows the state of a react-query result: `skeleton` while it loads, an error with Retry when
  * there is nothing to show, and otherwise `children(data)`, under the Offline banner if the last
- * request failed.
+ * request failed. `maxWidth` is that of the content, which the skeleton and the banner match.
  */
-export default function QueryContent({ query, skeleton = <ListSkeleton />, maxWidth, children }) {
+export default function QueryContent({
+  query,
+  skeleton = <ListSkeleton />,
+  maxWidth = sizes.formWidth,
+  children,
+}) {
   const { data, error } = query;
 
   if (error && (data === undefined || isPermanentFailure(error))) {
@@ -33,7 +38,11 @@ export default function QueryContent({ query, skeleton = <ListSkeleton />, maxWi
   }
   return (
     <FadeInView style={styles.content}>
-      {error && <OfflineBanner query={query} style={styles.banner} />}
+      {error && (
+        <View style={[styles.banner, { maxWidth }]}>
+          <OfflineBanner query={query} />
+        </View>
+      )}
       {children(data)}
     </FadeInView>
   );
@@ -41,5 +50,5 @@ export default function QueryContent({ query, skeleton = <ListSkeleton />, maxWi
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  banner: { marginTop: spacing.lg, marginHorizontal: spacing.lg },
+  banner: { alignSelf: 'center', width: '100%', padding: spacing.lg, paddingBottom: 0 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { spacing } from '../../styles/theme';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { EmptyState, ListSkeleton } from '../common';
+import { DetailRow, EmptyState, ListSkeleton } from '../common';
 import VolunteerIllustration from '../illustrations/VolunteerIllustration';
 import { Card, IconTile, Notice, Text } from '../ui';
 
@@ -31,12 +31,7 @@ function TotalsCard({ netMinutes, shiftCount, roleTotals }) {
       </View>
       <Divider bold />
       {roleTotals.map((total) => (
-        <View key={total.role} accessible style={styles.row}>
-          <Text color="secondaryText" style={styles.label}>
-            {total.role}
-          </Text>
-          <Text variant="label">{formatMinutes(total.netMinutes)}</Text>
-        </View>
+        <DetailRow key={total.role} label={total.role} value={formatMinutes(total.netMinutes)} />
       ))}
     </Card>
   );

@@ -16,6 +16,7 @@ export default function FloatingTabBar({ state, navigation }) {
 
   return (
     <View {...TAB_LIST_PROPS} style={[styles.container, { bottom }]}>
+      {activeRouteName !== 'DropOff' && <View style={[styles.fade, { bottom: -bottom }]} />}
       <View style={styles.bar} />
       {PHONE_DESTINATIONS.map(({ routeName, label, icon, activeIcon, opensOverTabs }) => {
         const isActive = routeName === activeRouteName;
@@ -62,6 +63,16 @@ const createStyles = ({ colors, shadows }) => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
     pointerEvents: 'box-none',
+  },
+  // Hides the content that scrolls under the bar. Drop-off omits it, since its map fills the window.
+  fade: {
+    position: 'absolute',
+    top: '50%',
+    left: -spacing.md,
+    right: -spacing.md,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 24px 24px ${colors.background}`,
+    pointerEvents: 'none',
   },
   bar: {
     position: 'absolute',

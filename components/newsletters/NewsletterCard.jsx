@@ -27,7 +27,9 @@ export default function NewsletterCard({ issue, isSelected, onOpen }) {
           <Text variant="overline" color="primary">
             {month}
           </Text>
-          <Text variant="heading">{issue.title}</Text>
+          <Text variant="label" numberOfLines={3}>
+            {issue.title}
+          </Text>
         </SpringPressable>
         <SaveStatus issue={issue} />
         <SaveButton issue={issue} style={styles.button} />

@@ -10,6 +10,7 @@ export default function ReceiptRow({ id, siteName, donationDate, items, status }
         icon="receipt-text-outline"
         tint={status.tint}
         title={siteName}
+        titleLineCount={2}
         subtitle={`${formatLocalDate(donationDate, 'MMM d')} · ${formatCount(countReceiptItems(items), 'item')}`}
         status={status}
         onPress={() => navigation.navigate('ReceiptDetail', { id })}

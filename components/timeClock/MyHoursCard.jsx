@@ -15,6 +15,10 @@ function getStatus(clockState, hasRefusals) {
   return null;
 }
 
+function formatNonBreakingMinutes(minutes) {
+  return formatMinutes(minutes).replaceAll(' ', '\u00A0');
+}
+
 /** Home's link to the time clock. It renders nothing for a guest. */
 export default function MyHoursCard() {
   const navigation = useNavigation();
@@ -30,7 +34,7 @@ export default function MyHoursCard() {
         <Text variant="label">My Hours</Text>
         <Text variant="caption" color="secondaryText">
           {clockState
-            ? `${formatMinutes(clockState.weekMinutes)} this week · ${formatMinutes(clockState.monthMinutes)} this month`
+            ? `${formatNonBreakingMinutes(clockState.weekMinutes)} this week · ${formatNonBreakingMinutes(clockState.monthMinutes)} this month`
             : 'Clock in and see your shifts'}
         </Text>
         {status && <StatusPill {...status} style={styles.status} />}

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStyles } from '../../hooks/useAppTheme';
 import { radii, spacing } from '../../styles/theme';
 
 /** A modal card that scrolls when it is taller than the window. */
@@ -13,6 +14,7 @@ export default function Dialog({
   contentStyle,
   children,
 }) {
+  const styles = useStyles(createStyles);
   const windowSize = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   // On iOS, Paper splits a style over two views, where percentages and maximums do not combine.
@@ -39,12 +41,14 @@ export default function Dialog({
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = ({ colors }) => ({
   dialog: {
     alignSelf: 'center',
     marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
   scrollView: { marginTop: 0 },
 });

@@ -16,6 +16,7 @@ export default function ListRow({
   tint,
   leading,
   title,
+  titleLineCount,
   subtitle,
   status,
   trailing,
@@ -29,7 +30,9 @@ export default function ListRow({
     <Container style={styles.row} {...containerProps}>
       {icon ? <IconTile icon={icon} tint={tint} /> : leading}
       <View style={styles.text}>
-        <Text variant="label">{title}</Text>
+        <Text variant="label" numberOfLines={titleLineCount}>
+          {title}
+        </Text>
         {Boolean(subtitle) && (
           <Text variant="caption" color="secondaryText">
             {subtitle}

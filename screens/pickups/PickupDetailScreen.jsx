@@ -47,7 +47,7 @@ function PickupProgress({ pickup }) {
           icon="message-text-outline"
           tint="copper"
           title="Questions or changes?"
-          subtitle={`Contact us and mention ${pickup.number}.`}
+          subtitle={`Contact us about ${pickup.number}`}
           onPress={() => navigation.navigate('About')}
         />
       </RowGroup>
