@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { createHttpServer } from './http/createHttpServer.js';
 import { startWorker } from './jobs/worker.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -8,7 +9,7 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
  * jobs finish and then closes every connection.
  */
 export async function startServer(context, app) {
-  const httpServer = app.listen(context.config.port);
+  const httpServer = createHttpServer(app).listen(context.config.port);
   await once(httpServer, 'listening');
   const worker = await startWorker(context);
   context.logger.info({ port: context.config.port }, 'server started');
