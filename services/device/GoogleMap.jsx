@@ -26,6 +26,7 @@ function PinMarker({ pin, onPress, children }) {
   return (
     <Marker
       coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+      accessibilityRole="button"
       accessibilityLabel={pin.label}
       zIndex={pin.isSelected ? 1 : 0}
       tracksViewChanges={tracksViewChanges}
