@@ -2,6 +2,22 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
+const DISCONNECT_ERROR_CODES = ['ECONNRESET', 'EPIPE'];
+
+async function readMessage(stream, envelope) {
+  const { replyTo, subject, text, html, attachments } = await simpleParser(stream);
+  return {
+    to: envelope.rcptTo.map(({ address }) => address).join(', '),
+    replyTo: replyTo?.text,
+    subject,
+    text,
+    html,
+    attachments: attachments
+      .filter((attachment) => !attachment.related)
+      .map(({ filename, contentType, content }) => ({ fileName: filename, contentType, content })),
+  };
+}
+
 /** Starts an SMTP server on loopback that keeps each message it accepts. */
 export async function startTestMailbox() {
   let messages = [];
@@ -20,30 +36,18 @@ export async function startTestMailbox() {
       const { responseCode, text } = recipientRefusal;
       return callback(Object.assign(new Error(`${text}: <${address}>`), { responseCode }));
     },
-    async onData(stream, session, callback) {
-      const { replyTo, subject, text, html, attachments } = await simpleParser(stream);
-      messages.push({
-        to: session.envelope.rcptTo.map(({ address }) => address).join(', '),
-        replyTo: replyTo?.text,
-        subject,
-        text,
-        html,
-        attachments: attachments
-          .filter((attachment) => !attachment.related)
-          .map(({ filename, contentType, content }) => ({
-            fileName: filename,
-            contentType,
-            content,
-          })),
-      });
-      callback();
+    onData(stream, session, callback) {
+      readMessage(stream, session.envelope).then((message) => {
+        messages.push(message);
+        callback();
+      }, callback);
     },
   });
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   // A sender that is stopped mid-message resets its connection, which is not a mailbox failure.
   smtpServer.on('error', (error) => {
-    if (error.code !== 'ECONNRESET') throw error;
+    if (!DISCONNECT_ERROR_CODES.includes(error.code)) throw error;
   });
 
   return {
