@@ -39,8 +39,7 @@ export async function up(knex) {
     create table clock_actions (
       id uuid primary key,
       user_id uuid not null references users,
-      -- Deferred, because a clock-in is recorded before the shift that it creates.
-      shift_id uuid not null references shifts deferrable initially deferred,
+      shift_id uuid not null references shifts,
       type text not null check (type in ('clock_in', 'clock_out')),
       occurred_at timestamptz not null,
       received_at timestamptz not null,

@@ -6,6 +6,7 @@ import {
   getClockOutRefusal,
   getDistanceMeters,
   HOUR_MS,
+  isShiftOverdue,
   MINUTE_MS,
 } from '@respruce/rules';
 import { assertSameRequest, hashRequestBody } from '../../http/idempotency.js';
@@ -16,23 +17,20 @@ import {
   requireRecord,
   UNAUTHENTICATED,
 } from '../../http/problems.js';
+import { findUser } from '../accounts/queries.js';
 import { getOrganization, getWarehouse } from '../organization/queries.js';
+import { findClockAction, insertClockIn, insertClockOut } from './clockActionQueries.js';
 import {
   ACTION_IN_FUTURE,
   ACTION_TOO_OLD,
   ALREADY_CLOCKED_IN,
   getRuleProblemType,
+  SHIFT_OVERLAP,
   TOO_FAR_FROM_WAREHOUSE,
   WAREHOUSE_NOT_SET,
 } from './problems.js';
-import {
-  findClockAction,
-  findShift,
-  insertClockAction,
-  insertShifts,
-  updateShift,
-} from './queries.js';
-import { runWithShiftLock } from './service.js';
+import { findShift } from './queries.js';
+import { autoCloseOverdueShift } from './service.js';
 import { assertKnownRole } from './validation.js';
 
 // The app resends actions that Swift code sent first, and the two spell UUIDs and dates differently.
@@ -82,35 +80,38 @@ function assertAtWarehouse(position, warehouse) {
   }
 }
 
-async function applyClockIn(transaction, { user, openShift }, action) {
-  if (user.accountStatus === 'closed') throw new Problem(ACCOUNT_CLOSED);
-  const organization = await getOrganization(transaction);
-  assertAtWarehouse(action, getWarehouse(organization));
-  assertKnownRole(action.role, organization.shiftRoles);
-  if (openShift) throw new Problem(ALREADY_CLOCKED_IN, `shift ${openShift.id} is open`);
-
-  const [shift] = await insertShifts(transaction, [
-    {
-      id: action.shiftId,
-      userId: user.id,
-      role: action.role,
-      status: 'open',
-      source: 'clock',
-      inLat: action.lat,
-      inLng: action.lng,
-      ...buildShiftTimes(action.occurredAt, null),
-    },
-  ]);
-  return shift;
+async function assertNotClockedIn(context, userId) {
+  const openShift = await findShift(context, { userId, status: 'open' });
+  if (!openShift) return;
+  if (!isShiftOverdue(openShift, context.clock.now())) {
+    throw new Problem(ALREADY_CLOCKED_IN, `shift ${openShift.id} is open`);
+  }
+  await autoCloseOverdueShift(context, userId);
 }
 
-async function applyClockOut(transaction, { user, openShift }, { shiftId, occurredAt, lat, lng }) {
-  const shift =
-    openShift?.id === shiftId
-      ? openShift
-      : await findShift(transaction, { id: shiftId, userId: user.id });
-  requireRecord(shift, `shift ${shiftId}`);
+async function applyClockIn(context, action) {
+  const organization = await getOrganization(context);
+  assertAtWarehouse(action, getWarehouse(organization));
+  assertKnownRole(action.role, organization.shiftRoles);
+  await assertNotClockedIn(context, action.userId);
 
+  try {
+    const shift = await insertClockIn(context, action, buildShiftTimes(action.occurredAt, null));
+    if (shift) return shift;
+  } catch (error) {
+    // The overlapping shift may be one that a concurrent clock-in has just opened.
+    if (error.code === SHIFT_OVERLAP.code) await assertNotClockedIn(context, action.userId);
+    throw error;
+  }
+  throw new Problem(ACCOUNT_CLOSED);
+}
+
+async function applyClockOut(context, action) {
+  const { shiftId, userId, occurredAt } = action;
+  const shift = requireRecord(
+    await findShift(context, { id: shiftId, userId }),
+    `shift ${shiftId}`,
+  );
   const refusalCode = getClockOutRefusal(shift, occurredAt);
   if (refusalCode) {
     throw new Problem(
@@ -118,12 +119,14 @@ async function applyClockOut(transaction, { user, openShift }, { shiftId, occurr
       `shift ${shiftId} with status ${shift.status} cannot end at ${occurredAt.toISOString()}`,
     );
   }
-  return updateShift(transaction, shift, {
-    status: 'closed',
-    outLat: lat,
-    outLng: lng,
-    ...buildShiftTimes(shift.clockIn, occurredAt),
-  });
+
+  const shiftTimes = buildShiftTimes(shift.clockIn, occurredAt);
+  const closedShift = await insertClockOut(context, action, shiftTimes, shift.revision);
+  if (closedShift) return closedShift;
+  if (!(await findUser(context, userId)))
+    throw new Problem(UNAUTHENTICATED, `user ${userId} is deleted`);
+  // The shift changed after it was read, so the rules apply again to its new state.
+  return applyClockOut(context, action);
 }
 
 /**
@@ -131,29 +134,23 @@ async function applyClockOut(transaction, { user, openShift }, { shiftId, occurr
  * the shift in its current state. A refusal records nothing, so a clock-out that arrives before its
  * clock-in can be sent again.
  */
-export function submitClockAction(context, userId, body) {
-  const action = parseClockAction(body);
-  return runWithShiftLock(context, userId, async (transaction, lockedState) => {
-    if (lockedState.user.deletedAt) throw new Problem(UNAUTHENTICATED, `user ${userId} is deleted`);
-
-    const { id, shiftId, type, occurredAt } = action;
-    const receivedAt = context.clock.now();
-    const isNew = await insertClockAction(transaction, {
-      id,
-      userId,
-      shiftId,
-      type,
-      occurredAt,
-      receivedAt,
-      requestHash: hashRequestBody(action),
-    });
-    if (!isNew) {
-      assertSameRequest(await findClockAction(transaction, id), { userId }, action);
-      return { isNew, shift: await findShift(transaction, { id: shiftId }) };
-    }
-
-    assertRecent(action, receivedAt);
-    const applyAction = type === 'clock_in' ? applyClockIn : applyClockOut;
-    return { isNew, shift: await applyAction(transaction, lockedState, action) };
-  });
+export async function submitClockAction(context, userId, body) {
+  const request = parseClockAction(body);
+  const action = {
+    ...request,
+    userId,
+    receivedAt: context.clock.now(),
+    requestHash: hashRequestBody(request),
+  };
+  const applyAction = action.type === 'clock_in' ? applyClockIn : applyClockOut;
+  try {
+    assertRecent(action, action.receivedAt);
+    return { isNew: true, shift: await applyAction(context, action) };
+  } catch (error) {
+    // A repeat always arrives here: a rule refuses it, or else the action's primary key does.
+    const storedAction = await findClockAction(context, action.id);
+    if (!storedAction) throw error;
+    assertSameRequest(storedAction, { userId }, request);
+    return { isNew: false, shift: await findShift(context, { id: action.shiftId }) };
+  }
 }

@@ -3,7 +3,7 @@ import { SHIFT_OVERLAP } from './problems.js';
 
 const PROBLEM_TYPES_BY_CONSTRAINT = { shifts_pkey: ID_CONFLICT, shifts_no_overlap: SHIFT_OVERLAP };
 
-function translateConstraintViolation(error) {
+export function translateConstraintViolation(error) {
   const problemType = PROBLEM_TYPES_BY_CONSTRAINT[error.constraint];
   throw problemType ? new Problem(problemType, `the shift violates ${error.constraint}`) : error;
 }
@@ -64,20 +64,6 @@ export async function markAutoCloseNotified({ database, clock }, id) {
     .update({ autoCloseNotifiedAt: clock.now() })
     .returning('*');
   return row;
-}
-
-/** Returns false if an action with this id exists. */
-export async function insertClockAction({ database }, action) {
-  const rows = await database('clockActions')
-    .insert(action)
-    .onConflict('id')
-    .ignore()
-    .returning('id');
-  return rows.length > 0;
-}
-
-export function findClockAction({ database }, id) {
-  return database('clockActions').where({ id }).first();
 }
 
 export async function deleteCoordinates({ database }, userId) {

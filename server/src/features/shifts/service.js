@@ -41,7 +41,7 @@ async function autoCloseShift(transaction, shift) {
 
 /**
  * Calls `callback(transaction, { user, openShift })` with exclusive access to one user's shifts,
- * after auto-closing an overdue one. Every change to a shift's hours goes through this function.
+ * after auto-closing an overdue one. Clock actions take the same lock in clockActionQueries.js.
  */
 export function runWithShiftLock(context, userId, callback) {
   return runInTransaction(context, async (transaction) => {
