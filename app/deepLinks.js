@@ -14,12 +14,13 @@ const stackPaths = Object.fromEntries(
   STACK_ROUTES.filter(({ path }) => path).map(({ name, path }) => [name, path]),
 );
 
-/** Resolves a guest's link to Sign in if its route requires a session. */
+/** If a guest's link requires a session, it opens Sign in, which then continues to `nextRoute`. */
 function getPermittedState(path, config) {
   const state = getStateFromPath(path, config);
-  const route = STACK_ROUTES.find(({ name }) => name === state?.routes.at(-1).name);
-  const isPermitted = !route?.requiresSession || useSessionStore.getState().user !== null;
-  return isPermitted ? state : getStateFromPath(stackPaths.SignIn, config);
+  const nextRoute = state?.routes.at(-1);
+  const route = STACK_ROUTES.find(({ name }) => name === nextRoute?.name);
+  if (!route?.requiresSession || useSessionStore.getState().user !== null) return state;
+  return { index: 1, routes: [{ name: 'Tabs' }, { name: 'SignIn', params: { nextRoute } }] };
 }
 
 export const DEEP_LINKS = {

@@ -46,7 +46,8 @@ function CodeSubtitle({ email }) {
   );
 }
 
-export default function SignInScreen({ navigation }) {
+export default function SignInScreen({ navigation, route }) {
+  const nextRoute = route.params?.nextRoute;
   const flow = useSignInFlow();
   const { step, control, error, showStep, submitStep } = flow;
   const { title, subtitle, submitLabel, otherOption, refusal } = STEPS[step];
@@ -54,8 +55,10 @@ export default function SignInScreen({ navigation }) {
   const submitKeyProps = { enterKeyHint: 'go', onSubmitEditing: () => submitStep() };
 
   useEffect(() => {
-    if (isSignedIn) navigation.goBack();
-  }, [isSignedIn, navigation]);
+    if (!isSignedIn) return;
+    if (nextRoute?.name) navigation.replace(nextRoute.name, nextRoute.params);
+    else navigation.goBack();
+  }, [isSignedIn, navigation, nextRoute]);
 
   return (
     <SignInLayout

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { setTimeout as delay } from 'node:timers/promises';
 import { Linking } from 'react-native';
+import { PASSWORD, submitPassword } from '../account/accountActions';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 import { pressButton } from '../support/userActions';
@@ -33,6 +34,15 @@ describe('a deep link that launches the app', () => {
     await renderApp(server, { path: 'badge' });
 
     expect(await screen.findByRole('heading', { name: 'Welcome back' })).toBeOnTheScreen();
+  });
+
+  it('continues to its screen after the guest signs in', async () => {
+    const { email } = await server.call('createUser', { password: PASSWORD });
+    await renderApp(server, { path: 'shifts' });
+
+    await submitPassword(email);
+
+    expect(await screen.findByRole('heading', { name: 'Shift history' })).toBeOnTheScreen();
   });
 
   it.each([
