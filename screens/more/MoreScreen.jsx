@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import IdentityCard from '../../components/account/IdentityCard';
 import { Screen, ScreenScrollView, TwoColumns } from '../../components/common';
 import ActivityStats from '../../components/more/ActivityStats';
@@ -65,6 +66,7 @@ const SETTINGS_ROWS = [
 ];
 
 export default function MoreScreen() {
+  const queryClient = useQueryClient();
   const summaries = useMenuSummaries();
 
   const personalColumn = (
@@ -84,7 +86,10 @@ export default function MoreScreen() {
 
   return (
     <Screen title="More">
-      <ScreenScrollView maxWidth={sizes.wideContentWidth}>
+      <ScreenScrollView
+        maxWidth={sizes.wideContentWidth}
+        onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      >
         <TwoColumns primary={personalColumn} secondary={generalColumn} />
       </ScreenScrollView>
     </Screen>

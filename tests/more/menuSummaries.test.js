@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
@@ -27,6 +28,17 @@ describe('More', () => {
     await renderApp(server, { path: 'more', deviceState: { position: FOUR_MILES_NORTH } });
 
     expect(await screen.findByText('Next one is Apr 17, 4.0 mi away')).toBeOnTheScreen();
+  });
+
+  it('shows a new event after a pull to refresh', async () => {
+    await server.call('createEvent', EVENT);
+    await renderApp(server, { path: 'more', deviceState: { locationPermission: 'denied' } });
+    await screen.findByText('Next one is Apr 17');
+    await server.call('createEvent', { ...EVENT, startsAt: '2027-04-10T13:00:00Z' });
+
+    await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+    expect(await screen.findByText('Next one is Apr 10')).toBeOnTheScreen();
   });
 
   it('shows only the date of the next event when location is denied', async () => {
