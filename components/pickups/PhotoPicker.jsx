@@ -1,5 +1,6 @@
 import { PICKUP_MAX_PHOTO_COUNT } from '@respruce/rules';
 import { View } from 'react-native';
+import { usePendingPickRecovery } from '../../hooks/pickups/usePendingPickRecovery';
 import { useStyles } from '../../hooks/useAppTheme';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { addDraftPhotos, usePickupDraftStore } from '../../stores/pickupDraftStore';
@@ -21,6 +22,7 @@ export default function PhotoPicker({ error }) {
     onPick: addDraftPhotos,
   });
   const isEmpty = photos.length === 0;
+  usePendingPickRecovery();
 
   return (
     <View style={styles.field}>

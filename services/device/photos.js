@@ -69,6 +69,9 @@ export const photos = {
     return storeAssets({ assets: assets?.slice(0, maxCount) });
   },
 
+  /** Resolves to the file names of a pick that ended after Android had destroyed the activity. */
+  recoverPendingPick: async () => storeAssets((await ImagePicker.getPendingResultAsync()) ?? {}),
+
   getUri: (fileName) => getFile(fileName).uri,
 
   /** Resolves to an ArrayBuffer, which axios sends as a request body unchanged. */

@@ -5,6 +5,7 @@ import { photos } from '../../services/device/photos';
 const mockImages = new Map();
 
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -108,6 +109,23 @@ describe('the photos adapter', () => {
 
     expect(await photos.pickFromGallery()).toEqual([]);
   });
+
+  it('stores the photo of a pending pick', async () => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue(buildPickerResult(SMALL_SIZE));
+
+    const [fileName] = await photos.recoverPendingPick();
+
+    expect(await photos.listFileNames()).toEqual([fileName]);
+  });
+
+  it.each([[null], [{ code: 'ERR_IMAGE_PICKER', message: 'The pick failed' }]])(
+    'recovers nothing from the pending result %j',
+    async (pendingResult) => {
+      ImagePicker.getPendingResultAsync.mockResolvedValue(pendingResult);
+
+      expect(await photos.recoverPendingPick()).toEqual([]);
+    },
+  );
 
   it('deletes a file', async () => {
     ImagePicker.launchCameraAsync.mockResolvedValue(buildPickerResult(SMALL_SIZE));

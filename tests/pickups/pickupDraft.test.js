@@ -153,6 +153,12 @@ describe('the pickup draft', () => {
     expect(await screen.findByText('Choose a date at least 2 days from today.')).toBeOnTheScreen();
   });
 
+  it('gets the photo of a pick during which the app was closed', async () => {
+    await openItemsStep(server, { deviceState: { pendingPhotoCount: 1 } });
+
+    expect(await screen.findByText('1 of 6 added')).toBeOnTheScreen();
+  });
+
   it('is empty after Discard', async () => {
     const app = await openReviewStep(server);
 
