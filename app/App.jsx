@@ -1,12 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppThemeProvider } from '../context/AppThemeContext';
 import { DeviceContext } from '../context/DeviceContext';
 import { queryClient } from '../services/queryCache';
 import CrashBoundary from './CrashBoundary';
+import DialogHost from './DialogHost';
 import RootNavigator from './RootNavigator';
 import Startup from './Startup';
 import ToastHost from './ToastHost';
@@ -15,9 +15,9 @@ function renderContent({ hasCrashed }) {
   // PaperProvider's own portal host would render dialogs outside the error boundary.
   return (
     <Startup>
-      <Portal.Host>
+      <DialogHost>
         <RootNavigator opensInitialUrl={!hasCrashed} />
-      </Portal.Host>
+      </DialogHost>
       <ToastHost />
     </Startup>
   );

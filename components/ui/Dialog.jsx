@@ -3,6 +3,7 @@ import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../hooks/useAppTheme';
+import { registerOpenDialog } from '../../stores/dialogStore';
 import { radii, spacing } from '../../styles/theme';
 
 /** A modal card that scrolls when it is taller than the window. */
@@ -23,6 +24,7 @@ export default function Dialog({
 
   useEffect(() => {
     Keyboard.dismiss();
+    return registerOpenDialog();
   }, []);
 
   return (

@@ -1,6 +1,7 @@
 import { renderAsync, screen } from '@testing-library/react-native';
-import { Dimensions, Keyboard, Platform, ScrollView } from 'react-native';
+import { Dimensions, Keyboard, Platform, ScrollView, Text } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import DialogHost from '../../app/DialogHost';
 import { Dialog } from '../../components/ui';
 
 // The view that Paper centers in the window.
@@ -35,5 +36,28 @@ describe('Dialog', () => {
     await renderDialog(390, 844);
 
     expect(Keyboard.dismiss).toHaveBeenCalled();
+  });
+});
+
+describe('the screen under a dialog', () => {
+  function buildScreen({ hasDialog }) {
+    return (
+      <DialogHost>
+        <Text>Screen content</Text>
+        {hasDialog && <Dialog />}
+      </DialogHost>
+    );
+  }
+
+  beforeEach(() => renderAsync(buildScreen({ hasDialog: true }), { wrapper: PaperProvider }));
+
+  it('is hidden from screen readers', () => {
+    expect(screen.queryByText('Screen content')).not.toBeOnTheScreen();
+  });
+
+  it('is readable again once the dialog closes', async () => {
+    await screen.rerenderAsync(buildScreen({ hasDialog: false }));
+
+    expect(screen.getByText('Screen content')).toBeOnTheScreen();
   });
 });
