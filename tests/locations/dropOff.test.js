@@ -162,6 +162,15 @@ describe('map', () => {
     expect(screen.getAllByText(/Near Depot|Far Café/)).toHaveLength(2);
     expect(screen.getByLabelText(/Map centered/)).toBeOnTheScreen();
   });
+
+  it('starts with the list on a short phone when location is denied', async () => {
+    await createTwoSites();
+    const window = { width: 320, height: 640, scale: 2, fontScale: 1 };
+
+    await openDropOff({ window, deviceState: { locationPermission: 'denied' } });
+
+    expect(await screen.findByRole('button', { name: 'Map' })).toBeOnTheScreen();
+  });
 });
 
 describe('search and filter', () => {
