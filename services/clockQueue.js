@@ -82,7 +82,9 @@ async function sendEntry(entry) {
     await cacheShift(await createClockAction(entry.action));
   } catch (error) {
     if (!isPermanentFailure(error)) return false;
-    refusalCode = error.code;
+    // The watch can copy a clock-out before its position is added, so one id can have two bodies.
+    const isAlreadyApplied = entry.action.type === 'clock_out' && error.code === 'id_conflict';
+    if (!isAlreadyApplied) refusalCode = error.code;
   }
   invalidateTimesheet(entry.userId);
   await dequeueEntry(entry, refusalCode);

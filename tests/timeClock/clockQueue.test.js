@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { WAREHOUSE_POSITION } from '../../dev/fakeGeolocation';
+import { createClockAction } from '../../services/api/shifts';
 import { discardClockActions, enqueueClockAction, syncClockQueue } from '../../services/clockQueue';
 import { getClockState } from '../../services/clockState';
 import { endSession, startSession } from '../../services/session';
@@ -110,6 +111,18 @@ describe('syncClockQueue', () => {
     expect((await fixture.listShifts()).map((shift) => shift.netMinutes).sort()).toEqual([
       120, 180,
     ]);
+  });
+
+  it('refuses nothing when the watch has sent the same clock-out without its position', async () => {
+    await queue.toggleClock();
+    await syncClockQueue();
+    await fixture.setTime('12:00');
+    const watchCopy = await queue.toggleClock(Promise.resolve({ lat: 44, lng: -70 }));
+    await createClockAction(watchCopy);
+
+    await syncClockQueue();
+
+    expect(useClockQueueStore.getState()).toEqual(EMPTY_QUEUE);
   });
 
   it('stores the shift in the offline cache by the time its action leaves the queue', async () => {
