@@ -1,6 +1,7 @@
 import { assertSameRequest, hashRequestBody } from '../../http/idempotency.js';
 import { Problem, requireRecord, STATUS_CONFLICT } from '../../http/problems.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
+import { runWithRequesterLock } from '../accounts/runWithRequesterLock.js';
 import { getOrganization } from '../organization/queries.js';
 import { notifyCorrectionDecision } from '../shifts/notifications.js';
 import { findShift } from '../shifts/queries.js';
@@ -22,7 +23,7 @@ async function createCorrection(context, userId, body) {
   assertValidShiftEntry(context, times);
   await consumeRateLimit(context, USER_LIMIT, userId);
 
-  await insertCorrection(context, {
+  const row = {
     id,
     userId,
     shiftId,
@@ -31,8 +32,13 @@ async function createCorrection(context, userId, body) {
     reason: body.reason.trim(),
     requestHash: hashRequestBody(body),
     createdAt: context.clock.now(),
-  });
-  return findCorrection(context, id);
+  };
+  return runWithRequesterLock(
+    context,
+    userId,
+    async (transaction) =>
+      (await insertCorrection(transaction, row)) ?? findCorrection(transaction, id),
+  );
 }
 
 /** Stores a volunteer's proposed times. A repeated request gets the same record. */
@@ -43,11 +49,15 @@ export async function requestCorrection(context, userId, body) {
   return { correction, isNew: !existingCorrection };
 }
 
+async function requireCorrection(context, id) {
+  return requireRecord(await findCorrection(context, id), `correction request ${id}`);
+}
+
 /** `applyCorrection(transaction, correction)` changes the hours and returns the shift. */
 async function decideCorrection(context, id, { status, staffId, note }, applyCorrection) {
-  const { userId } = requireRecord(await findCorrection(context, id), `correction request ${id}`);
+  const { userId } = await requireCorrection(context, id);
   return runWithShiftLock(context, userId, async (transaction) => {
-    const correction = await findCorrection(transaction, id);
+    const correction = await requireCorrection(transaction, id);
     if (correction.status !== 'pending') {
       throw new Problem(STATUS_CONFLICT, `correction request ${id} is ${correction.status}`);
     }

@@ -6,8 +6,9 @@ import {
 } from '@respruce/rules';
 import { Problem } from '../../http/problems.js';
 import { findUser } from '../accounts/queries.js';
+import { runWithRequesterLock } from '../accounts/runWithRequesterLock.js';
 import { getOrganization } from '../organization/queries.js';
-import { runWithShiftLock } from '../shifts/service.js';
+import { autoCloseOverdueShift, runWithShiftLock } from '../shifts/service.js';
 import { INVALID_DATE_RANGE, NO_ELIGIBLE_SHIFTS } from './problems.js';
 import { listShiftsInRange } from './queries.js';
 import { issueDocument } from './service.js';
@@ -53,7 +54,8 @@ export function previewHoursLetter(context, userId, range) {
 }
 
 export function issueHoursLetter(context, userId, { from, to }) {
-  return runWithShiftLock(context, userId, async (transaction) => {
+  return runWithRequesterLock(context, userId, async (transaction) => {
+    await autoCloseOverdueShift(transaction, userId);
     const { includedShifts } = await partitionShifts(transaction, userId, { from, to });
     if (includedShifts.length === 0) {
       throw new Problem(NO_ELIGIBLE_SHIFTS, `no confirmed shift began from ${from} through ${to}`);

@@ -20,9 +20,9 @@ export function createDocumentRouter(context) {
     next();
   }
 
-  async function sendDownloadLink(response, document) {
+  async function sendDownloadLink(response, { userId }, document) {
     const file = await renderDocumentFile(context, document);
-    response.status(201).json(await createDownloadLink(context, file, document.userId));
+    response.status(201).json(await createDownloadLink(context, file, userId));
   }
 
   async function requireOwnedPickup({ owner, params: { id } }) {
@@ -33,13 +33,13 @@ export function createDocumentRouter(context) {
     response.json(await previewHoursLetter(context, user.id, query));
   });
 
-  router.post('/hours-letters', limitPdfRequests, async ({ user, body }, response) => {
-    await sendDownloadLink(response, await issueHoursLetter(context, user.id, body));
+  router.post('/hours-letters', limitPdfRequests, async ({ owner, body }, response) => {
+    await sendDownloadLink(response, owner, await issueHoursLetter(context, owner.userId, body));
   });
 
   router.post('/giving-statements', limitPdfRequests, async ({ owner, user, body }, response) => {
     const statement = await issueGivingStatement(context, { owner, user }, body.taxYear);
-    await sendDownloadLink(response, statement);
+    await sendDownloadLink(response, owner, statement);
   });
 
   router.get('/pickups/:id/certificate', async (request, response) => {
@@ -51,6 +51,7 @@ export function createDocumentRouter(context) {
     const certificate = await findValidCertificate(context, id);
     await sendDownloadLink(
       response,
+      request.owner,
       requireRecord(certificate, `a valid certificate for pickup ${id}`),
     );
   });

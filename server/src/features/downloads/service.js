@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@respruce/rules';
 import { generateToken, hashToken } from '../../secrets.js';
+import { runWithRequesterLock } from '../accounts/runWithRequesterLock.js';
 
 const DOWNLOAD_LINK_LIFETIME_MS = 2 * MINUTE_MS;
 
@@ -8,21 +9,22 @@ const DOWNLOAD_LINK_LIFETIME_MS = 2 * MINUTE_MS;
  * With `userId`, deleting that account also deletes the file.
  */
 export async function createDownloadLink(
-  { database, clock, config },
+  context,
   { fileName, contentType, content },
   userId = null,
 ) {
   const token = generateToken();
-  const expiresAt = new Date(clock.now().getTime() + DOWNLOAD_LINK_LIFETIME_MS);
-  await database('downloads').insert({
+  const expiresAt = new Date(context.clock.now().getTime() + DOWNLOAD_LINK_LIFETIME_MS);
+  const row = {
     tokenHash: hashToken(token),
     userId,
     fileName,
     contentType,
     content,
     expiresAt,
-  });
-  return { url: `${config.publicBaseUrl}/downloads/${token}`, fileName, expiresAt };
+  };
+  await runWithRequesterLock(context, userId, ({ database }) => database('downloads').insert(row));
+  return { url: `${context.config.publicBaseUrl}/downloads/${token}`, fileName, expiresAt };
 }
 
 export function findDownload({ database, clock }, token) {

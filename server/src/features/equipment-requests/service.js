@@ -3,6 +3,7 @@ import { runInTransaction } from '../../context.js';
 import { assertSameRequest, hashRequestBody } from '../../http/idempotency.js';
 import { Problem, requireRecord, STATUS_CONFLICT } from '../../http/problems.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
+import { runWithRequesterLock } from '../accounts/runWithRequesterLock.js';
 import { notifyUser } from '../notifications/service.js';
 import {
   anonymizeEquipmentRequests,
@@ -26,7 +27,7 @@ export async function requireEquipmentRequest(context, conditions) {
 
 async function storeEquipmentRequest(context, userId, body) {
   await consumeRateLimit(context, USER_LIMIT, userId);
-  return insertEquipmentRequest(context, {
+  const row = {
     id: body.id,
     userId,
     requestHash: hashRequestBody(body),
@@ -35,7 +36,10 @@ async function storeEquipmentRequest(context, userId, body) {
     qty: body.qty,
     purpose: body.purpose.trim(),
     createdAt: context.clock.now(),
-  });
+  };
+  return runWithRequesterLock(context, userId, (transaction) =>
+    insertEquipmentRequest(transaction, row),
+  );
 }
 
 /** Stores a member's request. A repeated `body` gets the same record. */

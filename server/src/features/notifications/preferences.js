@@ -1,4 +1,5 @@
 import { selectUsers } from '../accounts/queries.js';
+import { runWithRequesterLock } from '../accounts/runWithRequesterLock.js';
 
 const DEFAULT_PREFERENCES = { events: true, news: true, shifts: true, equipment: true };
 
@@ -10,11 +11,13 @@ export async function getPreferences({ database }, userId) {
 }
 
 /** Writes only the columns in `changes`, so that two devices do not undo each other's changes. */
-export function updatePreferences({ database }, userId, changes) {
-  return database('notificationPreferences')
-    .insert({ ...changes, userId })
-    .onConflict('userId')
-    .merge();
+export function updatePreferences(context, userId, changes) {
+  return runWithRequesterLock(context, userId, ({ database }) =>
+    database('notificationPreferences')
+      .insert({ ...changes, userId })
+      .onConflict('userId')
+      .merge(),
+  );
 }
 
 export function deletePreferences({ database }, userId) {

@@ -1,15 +1,15 @@
 import { DAY_MS, PHOTO_MAX_SIDE_PIXELS } from '@respruce/rules';
-import { runInTransaction } from '../../context.js';
 import { assertSameRequest, hashRequestBody } from '../../http/idempotency.js';
 import { getOwnerColumns } from '../../http/ownership.js';
 import { hashToken } from '../../secrets.js';
+import { runWithRequesterLock } from '../accounts/runWithRequesterLock.js';
 import { reencodeImage } from '../files/images.js';
 import { deleteFile, insertFile } from '../files/queries.js';
 import { deletePhotos, findPhoto, insertPhoto } from './queries.js';
 
 async function storePhoto(context, photo, bytes) {
   const file = await reencodeImage(bytes, PHOTO_MAX_SIDE_PIXELS);
-  return runInTransaction(context, async (transaction) => {
+  return runWithRequesterLock(context, photo.userId, async (transaction) => {
     const fileId = await insertFile(transaction, file);
     const row = await insertPhoto(transaction, {
       ...photo,

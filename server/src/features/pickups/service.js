@@ -4,12 +4,12 @@ import {
   normalizeContactPhone,
   OPEN_PICKUP_STATUSES,
 } from '@respruce/rules';
-import { runInTransaction } from '../../context.js';
 import { assertSameRequest, hashRequestBody } from '../../http/idempotency.js';
 import { getOwnerColumns, getOwnerKey } from '../../http/ownership.js';
 import { Problem } from '../../http/problems.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { parseEmail } from '../accounts/parseEmail.js';
+import { runWithRequesterLock } from '../accounts/runWithRequesterLock.js';
 import { checkAddress } from '../geo/service.js';
 import { attachPhotos, deletePhotos } from '../photos/queries.js';
 import { INVALID_PHONE, INVALID_PICKUP_DATE, UNKNOWN_PHOTO } from './problems.js';
@@ -75,7 +75,7 @@ async function storePickup(context, { owner, ipAddress }, body) {
     createdAt: now,
   };
 
-  return runInTransaction(context, async (transaction) => {
+  return runWithRequesterLock(context, owner.userId, async (transaction) => {
     if (await insertPickup(transaction, row)) {
       const attachedCount = await attachPhotos(transaction, { owner, photoIds, pickupId: id });
       if (attachedCount < photoIds.length) {

@@ -1,7 +1,12 @@
 import { ID_CONFLICT, Problem } from '../../http/problems.js';
 import { SHIFT_OVERLAP } from './problems.js';
 
-const PROBLEM_TYPES_BY_CONSTRAINT = { shifts_pkey: ID_CONFLICT, shifts_no_overlap: SHIFT_OVERLAP };
+const PROBLEM_TYPES_BY_CONSTRAINT = {
+  shifts_pkey: ID_CONFLICT,
+  shifts_no_overlap: SHIFT_OVERLAP,
+  // Two open shifts also overlap, and PostgreSQL reports whichever index was built first.
+  shifts_one_open_per_user: SHIFT_OVERLAP,
+};
 
 export function translateConstraintViolation(error) {
   const problemType = PROBLEM_TYPES_BY_CONSTRAINT[error.constraint];
@@ -10,7 +15,7 @@ export function translateConstraintViolation(error) {
 
 /** Locks a user's row, even a deleted account's, until the transaction ends, and returns it. */
 export function lockShiftOwner({ database }, id) {
-  return database('users').where({ id }).forNoKeyUpdate().first('id', 'accountStatus', 'deletedAt');
+  return database('users').where({ id }).forNoKeyUpdate().first('id');
 }
 
 export function findShift({ database }, conditions) {

@@ -40,18 +40,18 @@ async function autoCloseShift(transaction, shift) {
 }
 
 /**
- * Calls `callback(transaction, { user, openShift })` with exclusive access to one user's shifts,
+ * Calls `callback(transaction, { openShift })` with exclusive access to one user's shifts,
  * after auto-closing an overdue one. Clock actions take the same lock in clockActionQueries.js.
  */
 export function runWithShiftLock(context, userId, callback) {
   return runInTransaction(context, async (transaction) => {
-    const user = requireRecord(await lockShiftOwner(transaction, userId), `user ${userId}`);
+    requireRecord(await lockShiftOwner(transaction, userId), `user ${userId}`);
     let openShift = await findShift(transaction, { userId, status: 'open' });
     if (openShift && isShiftOverdue(openShift, context.clock.now())) {
       await autoCloseShift(transaction, openShift);
       openShift = undefined;
     }
-    return callback(transaction, { user, openShift });
+    return callback(transaction, { openShift });
   });
 }
 
