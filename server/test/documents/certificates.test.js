@@ -26,7 +26,9 @@ function postPdfLink({ headers } = donor) {
 }
 
 function listCertificateMessages() {
-  return server.mailbox.getMessages().filter(({ subject }) => subject.includes('certificate'));
+  return server.mailbox
+    .getMessages()
+    .filter(({ subject }) => subject.startsWith('Your data destruction certificate'));
 }
 
 describe('a certificate', () => {
