@@ -184,3 +184,19 @@ describe('issuing a certificate', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([303, 409]);
   });
 });
+
+describe('a drive file from a spreadsheet', () => {
+  it('has its placeholders read as a missing result', async () => {
+    await uploadRows('Seagate,ST500,Z9A1,HDD,Purge,N/A,Passed,-,#N/A');
+
+    expect(await listDrives(server, pickup.id)).toMatchObject([
+      { tool: null, technician: null, sanitizedOn: null },
+    ]);
+  });
+
+  it.each(['#REF!', '#N/A'])('imports nothing when a serial number shows %s', async (cell) => {
+    await uploadRows(`Seagate,ST500,${cell},HDD`).expect(422);
+
+    expect(await listDrives(server, pickup.id)).toEqual([]);
+  });
+});

@@ -38,6 +38,7 @@ describe('an hours cell', () => {
     ['Tues & Thurs 9:00-17:00; Sun closed', buildWeeklyHours('09:00', '17:00', [2, 4])],
     ['Sat-Sun noon-midnight', buildWeeklyHours('12:00', '24:00', [0, 6])],
     ['Fri 20:00-02:00', buildWeeklyHours('20:00', '02:00', [5])],
+    ['Fri 22:00-4:30', buildWeeklyHours('22:00', '04:30', [5])],
     ['24/7', buildWeeklyHours('00:00', '24:00')],
     [
       'Mon 9am-12pm, 1pm-4:30pm',
@@ -47,9 +48,19 @@ describe('an hours cell', () => {
     expect(parseHoursCell(cell)).toEqual(expectedHours);
   });
 
-  it.each(['Mon 9-5', 'Mon 1:00-5:00', 'Mon 1-5pm'])('refuses the ambiguous "%s"', (cell) => {
-    expect(parseHoursCell(cell)).toBeNull();
-  });
+  it.each(['Mon 9-5', 'Mon 1:00-5:00', 'Mon 1-5pm', 'Mon 13:00-5:00'])(
+    'refuses the ambiguous "%s"',
+    (cell) => {
+      expect(parseHoursCell(cell)).toBeNull();
+    },
+  );
+
+  it.each(['Daily 9am-5pm; Sun closed', 'Mon-Sat 9am-5pm; Wed 9am-12pm'])(
+    'refuses "%s", which names a day twice',
+    (cell) => {
+      expect(parseHoursCell(cell)).toBeNull();
+    },
+  );
 
   it.each([
     'By appointment',

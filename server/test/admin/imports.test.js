@@ -212,3 +212,19 @@ describe('imported ratings', () => {
     expect((await previewImport(staff, 'ratings', content)).text).toContain(message);
   });
 });
+
+describe('a last name in the people import', () => {
+  it.each([
+    ['Null', 'Chris Null'],
+    ['NULL', 'Chris'],
+    ['N/A', 'Chris'],
+  ])('of "%s" gives the name "%s"', async (lastName, expectedName) => {
+    const email = 'chris@example.org';
+
+    await importFile(staff, 'people', `First name,Last name,E-mail\nChris,${lastName},${email}`);
+
+    expect(await server.database('users').where({ email })).toMatchObject([
+      { displayName: expectedName },
+    ]);
+  });
+});

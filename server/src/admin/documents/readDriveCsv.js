@@ -1,5 +1,10 @@
 import { formatCount } from '@respruce/rules';
 import { DATE_MESSAGE, parseDateCell } from '../../csv/dateCells.js';
+import {
+  clearPlaceholders,
+  findFormulaErrorKey,
+  FORMULA_ERROR_MESSAGE,
+} from '../../csv/placeholderCells.js';
 import { createFileProblem } from '../../csv/problems.js';
 import { readCsv } from '../../csv/readCsv.js';
 import { hasSameSerialNumber, MAX_DRIVE_COUNT } from '../../features/documents/drives.js';
@@ -49,6 +54,8 @@ function normalizeChoice(cell, spellings) {
 
 /** Returns `{ drive }`, or the first error as `{ key, message }`. */
 function parseRow(values, driveSchema, now) {
+  const errorKey = findFormulaErrorKey(values);
+  if (errorKey) return { key: errorKey, message: FORMULA_ERROR_MESSAGE };
   if (SCIENTIFIC_NOTATION_PATTERN.test(values.serialNumber)) {
     return {
       key: 'serialNumber',
@@ -85,7 +92,7 @@ export function readDriveCsv(buffer, now) {
   const drives = [];
   const errors = [];
   for (const row of rows) {
-    const { drive, ...error } = parseRow(row.values, driveSchema, now);
+    const { drive, ...error } = parseRow(clearPlaceholders(row.values), driveSchema, now);
     if (!drive) {
       errors.push(describeError(row, error));
     } else if (drives.some((other) => hasSameSerialNumber(other, drive))) {

@@ -33,18 +33,22 @@ function parseInterval(text) {
   return interval.open === interval.close ? null : interval;
 }
 
+/** Returns `{ weekdays, intervals }`, or null. A closed day has no intervals. */
 function parseClause([, daysText, timesText]) {
+  const weekdays = parseWeekdays(daysText);
   const parts = timesText
     .split(',')
     .map((part) => part.trim())
     .filter(Boolean);
-  if (parts.join() === 'closed') return [];
+  if (parts.join() === 'closed') return { weekdays, intervals: [] };
   const intervals = parts.map(parseInterval);
   const hasChainedRange = /-[^, ]*-/.test(daysText);
   if (intervals.length === 0 || intervals.includes(null) || hasChainedRange) return null;
-  return parseWeekdays(daysText).flatMap((weekday) =>
-    intervals.map((interval) => ({ weekday, ...interval })),
-  );
+  return { weekdays, intervals };
+}
+
+function listClauseHours({ weekdays, intervals }) {
+  return weekdays.flatMap((weekday) => intervals.map((interval) => ({ weekday, ...interval })));
 }
 
 /** Reads text such as "Mon-Fri 9am-5pm; Sat 10:00-14:00" as WeeklyHours, else null. */
@@ -55,5 +59,10 @@ export function parseHoursCell(cell) {
   );
   const clauses = [...text.matchAll(CLAUSE_PATTERN)].map(parseClause);
   if (clauses.length === 0 || clauses.includes(null)) return null;
-  return clauses.flat().sort((first, second) => first.weekday - second.weekday);
+
+  // In "Mon-Sat 9am-1pm; Wed 2pm-5pm", the second clause could replace the first or add to it.
+  const namedWeekdays = clauses.flatMap(({ weekdays }) => weekdays);
+  if (new Set(namedWeekdays).size < namedWeekdays.length) return null;
+
+  return clauses.flatMap(listClauseHours).sort((first, second) => first.weekday - second.weekday);
 }

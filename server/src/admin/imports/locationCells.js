@@ -68,7 +68,10 @@ export const LOCATION_COLUMNS = [
 ];
 
 const HOURS_SCHEMA = fields.optional(
-  fields.parsed(parseHoursCell, 'Write days and times with AM or PM, like Mon-Fri 9am-5pm.'),
+  fields.parsed(
+    parseHoursCell,
+    'Write days and times with AM or PM, and name each day once, like Mon-Fri 9am-5pm; Sat 9am-12pm, 1pm-4pm.',
+  ),
   [],
 );
 

@@ -1,5 +1,10 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { formatCount } from '@respruce/rules';
+import {
+  clearPlaceholders,
+  findFormulaErrorKey,
+  FORMULA_ERROR_MESSAGE,
+} from '../../csv/placeholderCells.js';
 import { createFileProblem } from '../../csv/problems.js';
 import { readCsv } from '../../csv/readCsv.js';
 import { FormError } from '../forms/submitForm.js';
@@ -9,8 +14,6 @@ const IMPORT_MAX_ROW_COUNT = 25_000;
 
 const ROWS_PER_TASK = 200;
 const QUOTED_VALUE_MAX_LENGTH = 60;
-const EMPTY_CELL_PATTERN = /^(#?n\/a|null|\p{Dash}+)$/iu;
-const FORMULA_ERROR_PATTERN = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|ERROR!|#{2,})$/;
 
 /**
  * What an import would do with one row.
@@ -37,14 +40,9 @@ export function readImportFile({ format, columns }, buffer) {
 
 /** Empties the cells that hold a placeholder such as "N/A", and refuses a failed formula. */
 function cleanValues(values) {
-  const entries = Object.entries(values).map(([key, value]) => {
-    if (typeof value !== 'string') return [key, value];
-    if (FORMULA_ERROR_PATTERN.test(value)) {
-      throw new FormError({ [key]: 'The spreadsheet shows an error in this cell.' });
-    }
-    return [key, EMPTY_CELL_PATTERN.test(value) ? '' : value];
-  });
-  return Object.fromEntries(entries);
+  const errorKey = findFormulaErrorKey(values);
+  if (errorKey) throw new FormError({ [errorKey]: FORMULA_ERROR_MESSAGE });
+  return clearPlaceholders(values);
 }
 
 function describeErrors({ errors }, columns, values) {

@@ -28,10 +28,17 @@ export function parseTimeCell(cell) {
   };
 }
 
+function toAfternoon(time) {
+  return `${Number(time.slice(0, 2)) + 12}${time.slice(2)}`;
+}
+
 /** Returns whether two parsed times, such as 9:00 and 5:00, need AM or PM to be understood. */
 export function isAmbiguousTimeRange(start, end) {
   if (start.isExplicit && end.isExplicit) return false;
   if (start.hasMeridiem || end.hasMeridiem) return true;
-  if (start.isExplicit || end.isExplicit) return false;
+  if (end.isExplicit) return false;
+  // 13:00 to 5:00 could end the same afternoon; 22:00 to 4:30 could not.
+  if (start.isExplicit)
+    return !end.isPadded && end.time < start.time && toAfternoon(end.time) > start.time;
   return end.time < start.time || (start.time < EARLIEST_USUAL_START && !start.isPadded);
 }
