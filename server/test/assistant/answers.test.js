@@ -38,6 +38,8 @@ describe('an answer about an item', () => {
     'Can I donate a table?',
     'Do you take car batteries?',
     'Can I bring a computer desk?',
+    'Can I donate a battery-powered lawn mower?',
+    'Do you take a hybrid battery?',
     'Can my brother donate a trombone to you?',
     'Where can I drop off a fridge?',
     'Is it free to drop off a mattress?',

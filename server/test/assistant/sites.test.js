@@ -44,6 +44,25 @@ describe('the site in an answer', () => {
     expect((await getReply(server, question, PORTLAND)).locationIds).toEqual([bangorSite.id]);
   });
 
+  it.each([
+    'Any drop-off in Bangor, Pennsylvania?',
+    'Any drop-off in Bangor, PA?',
+    'nearest site to lincoln nh',
+    'Is there a site in Lincoln County?',
+    'Where can I drop off in New York?',
+    'closest site to 03801',
+  ])('is not looked up by a Maine town for "%s"', async (question) => {
+    const { answer } = await getReply(server, question, PORTLAND);
+
+    expect(answer).toMatch(/^Our sites are all in Maine.* The closest site to you is Bayside/);
+  });
+
+  it('follows a Maine town that is named beside another state', async () => {
+    const question = "I'm moving to Florida. Where can I drop off in Bangor?";
+
+    expect((await getReply(server, question, PORTLAND)).locationIds).toEqual([bangorSite.id]);
+  });
+
   it('is followed by the closest open site when it is closed that day', async () => {
     const reply = await getReply(server, 'Are you open on Sundays?', PORTLAND);
 
@@ -81,6 +100,8 @@ describe('the hours in an answer', () => {
     ['Is Bayside open on Friday?', '9 AM – 5 PM today'],
     ['Is Bayside open on wendesday?', '9 AM – 5 PM on Wednesday, January 13'],
     ['Is Bayside open on January 18?', 'is closed on Monday, January 18'],
+    ['Is Bangor open the day after tomorrow?', '10 AM – 2 PM on Sunday, January 10'],
+    ['Is Bangor open in 3 days?', '10 AM – 2 PM on Monday, January 11'],
     ['Is Bangor open this weekend?', 'tomorrow, and takes donations 10 AM – 2 PM on Sunday'],
   ])('are those of the day in "%s"', async (question, expectedText) => {
     expect((await getReply(server, question)).answer).toContain(expectedText);
@@ -98,5 +119,27 @@ describe('the hours in an answer', () => {
     const { answer } = await getReply(server, 'Is Bayside open today?');
 
     expect(answer).toContain('is closed now and opens at 9 AM on Monday, January 11');
+  });
+});
+
+describe('the answer about a holiday', () => {
+  it('names the weekdays on which the site is always closed', async () => {
+    const { answer } = await getReply(server, 'Is Bayside open on Easter?');
+
+    expect(answer).toContain('It is closed every Saturday and Sunday.');
+  });
+
+  it('lists every closed date of the next year', async () => {
+    const closedDates = ['01-18', '02-15', '05-31', '07-05', '12-25'].map((day) => `2027-${day}`);
+    await createLocation(server, {
+      name: 'Katahdin Gear Swap',
+      lat: 45.66,
+      lng: -68.71,
+      closedDates,
+    });
+
+    const { answer } = await getReply(server, 'Is Katahdin Gear Swap open on Christmas?');
+
+    expect(answer).toContain('December 25');
   });
 });

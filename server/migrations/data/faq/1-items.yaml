@@ -149,7 +149,8 @@
     lightbulb, fluorescent, fluorescent tube, cfl, smoke detector, smoke alarm, fire alarm, carbon
     monoxide detector, thermometer, mercury, fire extinguisher, car battery, lead acid battery,
     alkaline, alkaline battery, aa battery, aaa battery, single use battery, disposable battery,
-    hazardous waste
+    hazardous waste, truck battery, boat battery, marine battery, motorcycle battery, ev battery,
+    hybrid battery, tesla battery
 
 - topic: accepted_item
   kind: unlisted_item
@@ -160,7 +161,7 @@
   keywords: >-
     furniture, couch, sofa, mattress, bed, desk, chair, table, dresser, cabinet, tv stand, laptop
     bag, phone case, printer paper, clothes, clothing, shoes, textbook, bicycle, bike, tire, lawn
-    mower, lawnmower, cardboard, styrofoam, dishes, carpet, rug
+    mower, lawnmower, cardboard, styrofoam, dishes, carpet, rug, phone book, mouse trap
 
 - topic: accepted_item
   kind: safety

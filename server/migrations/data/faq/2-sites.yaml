@@ -145,7 +145,8 @@
   answer: Each site sets its own closed days. {closures}
   keywords: >-
     holiday, Christmas, Thanksgiving, New Year, Easter, Memorial Day, Labor Day, Independence Day,
-    Veterans Day, Presidents Day, Patriots Day, MLK, Juneteenth, closure
+    Veterans Day, Presidents Day, Patriots Day, MLK, Juneteenth, closure, Martin Luther King,
+    Columbus Day, Indigenous Peoples Day
   phrasings: |
     Are you closed for the holiday?
     Is {place} open on Christmas Eve?

@@ -147,7 +147,7 @@
     quantity and condition. IRS Publication 561 explains fair market value.
   keywords: >-
     value, valuation, appraisal, appraise, fair market, dollar amount, donation worth, worth for
-    taxes, how much can I claim, how much can I deduct
+    taxes, how much can I claim, how much can I deduct, how much can I write off
   phrasings: |
     How much can I claim for a donated {item}?
     Does the receipt state an amount?
@@ -180,6 +180,7 @@
   keywords: giving statement, annual statement, year end, yearly, donation history, all receipts
   phrasings: |
     I need a summary of everything I donated last year.
+    My accountant wants one list of what I gave this year.
 
 - topic: pickup
   question: Can you pick up my donation?

@@ -67,6 +67,8 @@
   phrasings: |
     Can my son or daughter volunteer?
     Can a 15 year old help?
+    My daughter is 13. Can she help out?
+    My son is 16. Is he allowed to help out?
     Can kids volunteer with a parent?
     Can my coworkers volunteer together as a group?
     I need service hours to graduate. Can I do them with you?

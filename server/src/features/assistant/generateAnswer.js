@@ -43,7 +43,7 @@ async function buildInquiry(context, { question, position }) {
     listUpcomingEvents(context),
     getOrganization(context),
   ]);
-  const { site, locality, text } = await findNamedLocation(
+  const { site, locality, namesOtherArea, text } = await findNamedLocation(
     context,
     await correctNames(context, question),
     locations,
@@ -55,6 +55,7 @@ async function buildInquiry(context, { question, position }) {
     dates,
     site,
     locality,
+    namesOtherArea,
     origin: site ?? locality ?? position,
     categories,
     locations,

@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { isAbbreviation, isStreetType, splitWords } from './nameKeys.js';
+import { NAMES_BY_STATE_CODE } from './states.js';
 
-const NAMES_BY_STATE_CODE = JSON.parse(readFileSync(new URL('states.json', import.meta.url)));
 const STATE_CODES_BY_NAME = new Map(
   Object.entries(NAMES_BY_STATE_CODE).flatMap(([code, names]) =>
     [code.toLowerCase(), ...names].map((name) => [name, code]),

@@ -59,7 +59,7 @@ function describeStory({ organization: { story } }) {
 export const PLACEHOLDERS = {
   items: { description: 'Whether the items in the question are accepted', getFact: describeItems },
   site: { description: 'The named or closest site and its hours', getFact: describeSites },
-  closures: { description: "That site's next closed dates", getFact: describeClosures },
+  closures: { description: "That site's closed days in the next year", getFact: describeClosures },
   events: { description: 'The next event and the closest one', getFact: describeEvents },
   contact: { description: 'A sentence with your phone and e-mail', getFact: describeContact },
   impact: { description: 'Your impact numbers', getFact: describeImpact },

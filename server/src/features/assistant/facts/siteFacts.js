@@ -15,9 +15,11 @@ import {
 } from '@respruce/rules';
 import { formatList, joinSentences } from './sentences.js';
 
-const MAX_CLOSED_DATE_COUNT = 4;
+const CLOSURE_HORIZON_DAYS = 365;
 // A town's center and a rounded position are too coarse for a shorter distance to be meaningful.
 const MIN_STATED_DISTANCE_METERS = 5 * METERS_PER_MILE;
+const OTHER_AREA_SENTENCE =
+  'Our sites are all in Maine, and I can look them up by town or ZIP code.';
 
 function formatDay(localDate, { timezone }, now) {
   const today = getLocalDate(now, timezone);
@@ -98,12 +100,12 @@ function describeAllSites({ locations, dates, now }) {
           (date) =>
             `${countSites((site) => isAvailableOn(site, date, now))} open ${formatDay(date, locations[0], now)}`,
         );
-  return `We have ${formatCount(locations.length, 'drop-off site')}, with ${formatList(openCounts)}. Ask again with a Maine town or ZIP code, and I'll give you the closest one and its hours.`;
+  return `We have ${formatCount(locations.length, 'drop-off site')} in Maine, with ${formatList(openCounts)}. Ask again with a Maine town or ZIP code, and I'll give you the closest one and its hours.`;
 }
 
 /** Describes the named or closest site and, if that one is closed, the closest open one. */
 export function describeSites(inquiry) {
-  const { locations, site: namedSite, locality, origin } = inquiry;
+  const { locations, site: namedSite, locality, namesOtherArea, origin } = inquiry;
   if (locations.length === 0) return { text: 'No drop-off sites are listed right now.' };
   if (!origin) return { text: describeAllSites(inquiry) };
 
@@ -112,6 +114,7 @@ export function describeSites(inquiry) {
     ? `${site.name} is at ${formatAddress(site)}.`
     : `The closest site to ${locality?.name ?? 'you'} is ${formatSite(site, origin)}.`;
   const sentences = [introduction, `It ${describeAvailability(site, inquiry)}.`];
+  if (namesOtherArea && !namedSite && !locality) sentences.unshift(OTHER_AREA_SENTENCE);
 
   const availableSite = findAvailableSite(origin, inquiry) ?? site;
   if (availableSite === site) {
@@ -128,19 +131,29 @@ export function describeSites(inquiry) {
   };
 }
 
+function listClosedWeekdayNames({ donationHours }, today) {
+  return Array.from({ length: 7 }, (_, dayCount) => addDaysToLocalDate(today, dayCount))
+    .filter((date) => formatDateHours(donationHours, [], date).length === 0)
+    .map((date) => formatLocalDate(date, 'EEEE'));
+}
+
+/** Names the weekly closed days too, since a holiday such as Easter can fall on one. */
 export function describeClosures({ locations, origin, now }) {
   if (!origin || locations.length === 0) {
     return { text: "Ask again with a Maine town or ZIP code, and I'll check the closest one." };
   }
   const [site] = sortByDistance(locations, origin);
+  const today = getLocalDate(now, site.timezone);
   const closedDates = site.closedDates
-    .filter((date) => date >= getLocalDate(now, site.timezone))
+    .filter((date) => date >= today && date < addDaysToLocalDate(today, CLOSURE_HORIZON_DAYS))
     .sort()
-    .slice(0, MAX_CLOSED_DATE_COUNT)
     .map((date) => formatLocalDate(date, 'MMMM d'));
-  const text =
+  const closedWeekdayNames = listClosedWeekdayNames(site, today);
+  const text = joinSentences([
     closedDates.length > 0
-      ? `${site.name} will next be closed on ${formatList(closedDates)}.`
-      : `${site.name} has no holiday closings listed.`;
+      ? `${site.name} will be closed on ${formatList(closedDates)}.`
+      : `${site.name} has no holiday closings listed.`,
+    closedWeekdayNames.length > 0 && `It is closed every ${formatList(closedWeekdayNames)}.`,
+  ]);
   return { text, locationIds: [site.id] };
 }

@@ -6,6 +6,7 @@ import { isModifier, ITEM_SLOT, SEPARATOR, splitWords, toSingular } from './word
 // Lets "need twenty working laptops" match the keyword "need {item}".
 const MAX_KEYWORD_GAP_COUNT = 2;
 const ABSENCE_WORDS = ['no', 'without', 'missing'];
+const ATTRIBUTE_WORDS = ['powered', 'operated', 'controlled', 'shaped', 'sized'];
 
 /** Returns whether a brand is used as an everyday word, as in "my brother". */
 function isEverydayWord({ text }, question) {
@@ -53,6 +54,11 @@ function dropAbsentItems(items, words) {
   return presentItems.length > 0 ? presentItems : items;
 }
 
+/** Drops the battery from "a battery-powered mower". */
+function dropAttributes(matches, words) {
+  return matches.filter(({ indexes }) => !ATTRIBUTE_WORDS.includes(words[indexes.at(-1) + 1]));
+}
+
 /** Replaces each run of item words with one ITEM_SLOT. */
 function replaceItems(words, matches) {
   const itemIndexes = new Set(matches.flatMap(({ indexes }) => indexes));
@@ -87,7 +93,7 @@ export function createAnalyzer(entries, categories) {
     const words = splitWords(text).map(correctWord);
     // The phone in the keyword "phone number" is not an item.
     const literalKeywords = findKeywords(words);
-    const matches = findItems(words).filter(
+    const matches = dropAttributes(findItems(words), words).filter(
       (match) => !isInsideLongerMatch(match, literalKeywords),
     );
     const items = dropAbsentItems(listHeadItems(dropIncidentalBrands(matches, words, text)), words);

@@ -4,6 +4,9 @@ import { DAY_SLOT } from './words.js';
 
 const SUNDAY = 0;
 const WEEKEND_PATTERN = /\b(next )?weekends?\b/i;
+const DAY_AFTER_TOMORROW_PATTERN = /\b(the )?day after tomorrow\b/i;
+// chrono also finds a date in a duration, as in "40 hours of service"; "in 3 days" is a real one.
+const DURATION_PATTERN = /^(?!in \w+ days$).*\b(now|hours?|minutes?|seconds?|days?|weeks?)\b/i;
 
 function getNextDate(today, weekday) {
   return addDaysToLocalDate(today, (weekday - getWeekday(today) + 7) % 7);
@@ -27,12 +30,14 @@ export function findDates(question, now) {
   }
 
   // chrono does not read "Sundays". A reference in UTC makes its result a local calendar date.
-  const text = question.replace(/(?<=[a-z]day|tomorrow)['’]?s\b/gi, '');
+  const text = question
+    .replace(/(?<=[a-z]day|tomorrow)['’]?s\b/gi, '')
+    .replace(DAY_AFTER_TOMORROW_PATTERN, 'in 2 days');
   const reference = { instant: new Date(`${today}T12:00:00Z`), timezone: 0 };
   const results = dateParser
     .parse(text, reference, { forwardDate: true })
     .filter(({ start }) => start.isCertain('day') || start.isCertain('weekday'))
-    .filter((result) => !/\b(now|hours?|minutes?|seconds?|days?|weeks?)\b/i.test(result.text));
+    .filter((result) => !DURATION_PATTERN.test(result.text));
   const dates = results.map((result) => getLocalDate(result.date(), 'UTC'));
   return {
     dates: [...new Set(dates)].filter((date) => date >= today).slice(0, 2),

@@ -1,4 +1,5 @@
 import { findLocalityInText } from '../../geo/findLocalityInText.js';
+import { removeOtherAreas } from '../../geo/removeOtherAreas.js';
 import { isEnglishWord } from './spelling.js';
 import { LOCATION_SLOT } from './words.js';
 
@@ -27,9 +28,12 @@ function listSiteAliases({ name, address }) {
 /**
  * Finds the site, town or ZIP code that a question names. Returns the site and the locality, either
  * of which may be missing, and the question with each name replaced by LOCATION_SLOT.
+ * `namesOtherArea` is true for a county, another state or an unknown ZIP code.
  */
 export async function findNamedLocation(context, question, locations) {
-  const locality = await findLocalityInText(context, question);
+  const inStateText = removeOtherAreas(question);
+  const locality = await findLocalityInText(context, inStateText);
+  const namesOtherArea = inStateText !== question || (!locality && /\b\d{5}\b/.test(question));
   const [siteMatch] = locations
     .flatMap((site) => listSiteAliases(site).map((alias) => ({ site, alias })))
     .filter(({ alias }) => buildNamePattern(alias).test(question))
@@ -42,5 +46,5 @@ export async function findNamedLocation(context, question, locations) {
       question,
     )
     .replace(/\b0\d{4}\b/g, LOCATION_SLOT);
-  return { site: siteMatch?.site, locality, text };
+  return { site: siteMatch?.site, locality, namesOtherArea, text };
 }

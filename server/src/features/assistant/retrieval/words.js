@@ -75,7 +75,7 @@ const STOP_WORDS = new Set(
 const QUESTION_WORDS = new Set(['when', 'where', 'who', 'why', 'how', 'which'].map(stemmer));
 
 const MODIFIER_STOP_WORDS = new Set(
-  'of any few more couple bunch old used still just really ever stuff thing'
+  'of any few more couple bunch old used still just really ever stuff thing two three four five six ten'
     .split(' ')
     .map(stemmer),
 );
