@@ -11,6 +11,9 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 export async function startServer(context, app) {
   const httpServer = createHttpServer(app).listen(context.config.port);
   await once(httpServer, 'listening');
+  // graphile-worker does not await the query that records a job's result, so a connection lost
+  // during it would end the process. release_abandoned_jobs frees that job.
+  process.on('unhandledRejection', (err) => context.logger.error({ err }, 'unhandled rejection'));
   const worker = await startWorker(context);
   context.logger.info({ port: context.config.port }, 'server started');
 

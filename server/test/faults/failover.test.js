@@ -6,6 +6,7 @@ import { buildClockOut } from '../support/clockActionRequests.js';
 import { callOperation } from '../support/operations.js';
 import { startProductionServer } from '../support/productionServer.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
+import { skipJobDelays } from '../support/skipJobDelays.js';
 import { buildValidRequest } from '../support/validRequests/index.js';
 
 const USER_COUNT = 24;
@@ -78,20 +79,10 @@ async function interruptSmtp() {
   fixture.mailbox.setAvailable(true);
 }
 
-/** Skips the minutes before retries are due and abandoned jobs are released; the instances do the rest. */
-function skipJobDelays() {
-  return fixture.database.raw(`
-    update graphile_worker._private_jobs set locked_at = now() - interval '1 hour'
-    where locked_at < now() - interval '10 seconds';
-    select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now());
-    select graphile_worker.add_job('release_abandoned_jobs');
-  `);
-}
-
 async function waitUntilReceiptsAreSent() {
   await vi.waitUntil(
     async () => {
-      await skipJobDelays();
+      await skipJobDelays(fixture);
       return (await countRows('receipts', { emailStatus: 'sent' })) >= USER_COUNT;
     },
     { timeout: 90_000, interval: 1000 },
