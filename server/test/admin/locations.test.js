@@ -151,22 +151,32 @@ describe('coordinates', () => {
     expect(getPageText(await postLocation({ coordinates }))).toContain(message);
   });
 
+  function postNewAddress(id, page, overrides) {
+    const values = {
+      address: '7 Kiln Road, Bangor, ME',
+      shownAddress: getHiddenValue(page, 'shownAddress'),
+      shownCoordinates: getHiddenValue(page, 'shownCoordinates'),
+    };
+    return postLocation({ ...values, ...overrides }, id);
+  }
+
   it('are questioned once when only the address changes', async () => {
     const { id } = await createLocation(server);
-    const postNewAddress = (page) =>
-      postLocation(
-        {
-          address: '7 Kiln Road, Bangor, ME',
-          shownAddress: getHiddenValue(page, 'shownAddress'),
-          shownCoordinates: getHiddenValue(page, 'shownCoordinates'),
-        },
-        id,
-      );
 
-    const firstResponse = await postNewAddress(await staff.get(`/admin/locations/${id}`));
-    const secondResponse = await postNewAddress(firstResponse);
+    const firstResponse = await postNewAddress(id, await staff.get(`/admin/locations/${id}`));
+    const secondResponse = await postNewAddress(id, firstResponse);
 
     expect([firstResponse.status, secondResponse.status]).toEqual([422, 303]);
+  });
+
+  it('are still questioned after another field was refused', async () => {
+    const { id } = await createLocation(server);
+    const page = await staff.get(`/admin/locations/${id}`);
+    const refusedPage = await postNewAddress(id, page, { name: '' });
+
+    const response = await postNewAddress(id, refusedPage);
+
+    expect(getPageText(response)).toContain('The address changed but these did not.');
   });
 });
 

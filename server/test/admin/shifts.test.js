@@ -119,6 +119,37 @@ describe('adding a shift', () => {
   });
 });
 
+describe('a shift of 14 hours or more', () => {
+  const LONG_ENTRY = { endTime: '03:10' };
+
+  function getShownTimes(page) {
+    return {
+      shownStartTime: getHiddenValue(page, 'shownStartTime'),
+      shownEndTime: getHiddenValue(page, 'shownEndTime'),
+    };
+  }
+
+  it('is questioned when it is added', async () => {
+    const response = await postNewShift(LONG_ENTRY);
+
+    expect(getPageText(response)).toContain('That is 18 h 10 min. Check AM and PM');
+  });
+
+  it('does not replace the stored times on the first save', async () => {
+    await postChange(await recordShift(), 'edit', LONG_ENTRY);
+
+    expect(await getAllTimeMinutes()).toBe(180);
+  });
+
+  it('is stored on the second save', async () => {
+    const questionedPage = await postNewShift(LONG_ENTRY);
+
+    await postNewShift({ ...LONG_ENTRY, ...getShownTimes(questionedPage) });
+
+    expect(await getAllTimeMinutes()).toBe(1060);
+  });
+});
+
 describe('changing a shift', () => {
   it('keeps who, when, why and the old values', async () => {
     const shift = await recordShift();

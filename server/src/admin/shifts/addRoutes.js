@@ -5,14 +5,22 @@ import { submitForm } from '../forms/submitForm.js';
 import { getQueryText, readFilters } from '../lists/filters.js';
 import { fetchListPage } from '../lists/paging.js';
 import { createSectionRouter } from '../sectionRouter.js';
-import { createEntrySchema, ENTRY_PROBLEM_FIELDS, listRoleOptions } from './entryForm.js';
-import { requirePerson, selectPersonOptions } from './queries.js';
+import {
+  assertLongShiftReviewed,
+  createEntrySchema,
+  ENTRY_PROBLEM_FIELDS,
+  listRoleOptions,
+} from './entryForm.js';
+import { requireShiftOwner, selectPersonOptions } from './queries.js';
 
 export function createAddShiftRouter(context) {
   const router = createSectionRouter('userId');
 
   async function loadFormPage(userId) {
-    return { person: await requirePerson(context, userId), roles: await listRoleOptions(context) };
+    return {
+      person: await requireShiftOwner(context, userId),
+      roles: await listRoleOptions(context),
+    };
   }
 
   router.get('/shifts/new', async (request, response) => {
@@ -34,6 +42,7 @@ export function createAddShiftRouter(context) {
       renderForm: (form) => response.render('shifts/new', { person, roles, form }),
       async save(transaction, { role, reason, ...timeFields }) {
         const entry = { userId: person.id, role, ...parseShiftEntry(timeFields) };
+        assertLongShiftReviewed(entry, request.body);
         const shift = await addShift(transaction, entry, { staffId: request.user.id, reason });
         await notifyShiftChange(transaction, shift, 'added', reason);
         return {

@@ -11,7 +11,7 @@ import { readFilters } from '../lists/filters.js';
 import { fetchListPage } from '../lists/paging.js';
 import { createSectionRouter } from '../sectionRouter.js';
 import { REASON_FIELD, REVISION_FIELD } from './entryForm.js';
-import { countWaitingItems, requirePerson, selectCorrections } from './queries.js';
+import { countWaitingItems, requireShiftOwner, selectCorrections } from './queries.js';
 
 const STATUS_LABELS = { pending: 'Pending', approved: 'Approved', declined: 'Declined' };
 const NEARBY_DAY_COUNT = 3;
@@ -51,8 +51,8 @@ async function loadCorrectionPage(context, id) {
     nearbyShifts,
     overlappingShift: nearbyShifts.find((shift) => doShiftsOverlap(shift, correction)),
     shift: correction.shiftId && (await findShift(context, { id: correction.shiftId })),
-    person: await requirePerson(context, correction.userId),
-    decider: correction.decidedBy && (await requirePerson(context, correction.decidedBy)),
+    person: await requireShiftOwner(context, correction.userId),
+    decider: correction.decidedBy && (await requireShiftOwner(context, correction.decidedBy)),
   };
 }
 

@@ -16,6 +16,7 @@ import { requireRecord } from '../../http/problems.js';
 import { submitForm } from '../forms/submitForm.js';
 import { createSectionRouter } from '../sectionRouter.js';
 import {
+  assertLongShiftReviewed,
   createEntrySchema,
   ENTRY_PROBLEM_FIELDS,
   listRoleOptions,
@@ -26,7 +27,7 @@ import {
   findPendingCorrection,
   listClockActions,
   listShiftChanges,
-  requirePerson,
+  requireShiftOwner,
 } from './queries.js';
 
 const DECISION_SCHEMA = z.object({ reason: REASON_FIELD, revision: REVISION_FIELD });
@@ -51,7 +52,7 @@ async function loadShiftPage(context, id) {
   const warehouse = getWarehouse(await getOrganization(context));
   return {
     shift,
-    person: await requirePerson(context, shift.userId),
+    person: await requireShiftOwner(context, shift.userId),
     roles: await listRoleOptions(context, shift),
     clockActions: await listClockActions(context, id),
     positionsByActionType: {
@@ -97,8 +98,11 @@ export function createShiftDetailRouter(context) {
     await submitChange(request, page, {
       type: 'edited',
       schema: createEntrySchema(page.roles).extend({ revision: REVISION_FIELD }),
-      applyChange: (transaction, values, author) =>
-        editShift(transaction, { ...values, ...parseShiftEntry(values, page.shift) }, author),
+      applyChange: (transaction, values, author) => {
+        const times = parseShiftEntry(values, page.shift);
+        assertLongShiftReviewed(times, request.body);
+        return editShift(transaction, { ...values, ...times }, author);
+      },
     });
   });
 

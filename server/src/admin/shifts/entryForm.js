@@ -1,8 +1,14 @@
 // The fields that the forms for adding and editing a shift share.
-import { SHIFT_REASON_MAX_LENGTH } from '@respruce/rules';
+import {
+  calculateShiftMinutes,
+  formatMinutes,
+  getAutoCloseTime,
+  SHIFT_REASON_MAX_LENGTH,
+} from '@respruce/rules';
 import { z } from 'zod';
 import { getOrganization } from '../../features/organization/queries.js';
 import { fields } from '../forms/fields.js';
+import { FormError } from '../forms/submitForm.js';
 
 export const REASON_FIELD = fields.text(SHIFT_REASON_MAX_LENGTH);
 export const REVISION_FIELD = fields.integer(1, 1_000_000);
@@ -26,5 +32,21 @@ export function createEntrySchema(roles) {
     endTime: fields.time(),
     role: fields.choice(roles),
     reason: REASON_FIELD,
+  });
+}
+
+/**
+ * Refuses a form once when its new times are longer than any shift from the time clock, which
+ * usually means AM for PM. The `entryFields` macro sends the times that the page showed.
+ */
+export function assertLongShiftReviewed(
+  times,
+  { startTime, endTime, shownStartTime, shownEndTime },
+) {
+  if (times.clockOut < getAutoCloseTime(times)) return;
+  if (startTime === shownStartTime && endTime === shownEndTime) return;
+  const { grossMinutes } = calculateShiftMinutes(times.clockIn, times.clockOut);
+  throw new FormError({
+    endTime: `That is ${formatMinutes(grossMinutes)}. Check AM and PM, or save again to keep it.`,
   });
 }

@@ -41,7 +41,8 @@ export function selectPersonOptions(context, searchText) {
     .orderBy(['displayName', 'id']);
 }
 
-export async function requirePerson({ database }, id) {
+/** Also finds a deleted account, whose shifts stay on record. */
+export async function requireShiftOwner({ database }, id) {
   const person =
     isUuid(id) && (await database('users').where({ id }).first('id', 'displayName', 'deletedAt'));
   return requireRecord(person, `user ${id}`);

@@ -6,7 +6,7 @@ import { createAddShiftRouter } from './addRoutes.js';
 import { createCorrectionAdminRouter } from './correctionRoutes.js';
 import { createShiftDetailRouter } from './detailRoutes.js';
 import { listRoleOptions } from './entryForm.js';
-import { countWaitingItems, requirePerson, selectShifts } from './queries.js';
+import { countWaitingItems, requireShiftOwner, selectShifts } from './queries.js';
 
 const STATUS_FILTERS = ['open', 'needs_review'];
 
@@ -18,7 +18,7 @@ export function createShiftAdminRouter(context) {
     const roles = await listRoleOptions(context);
     const filters = readFilters(request, { status: STATUS_FILTERS, role: roles });
     const userId = getQueryText(request, 'userId');
-    const person = userId && (await requirePerson(context, userId));
+    const person = userId && (await requireShiftOwner(context, userId));
     response.render('shifts/list', {
       roles,
       filters,
