@@ -66,8 +66,9 @@ export const fields = {
       .max(500, 'Use at most 500 characters.')
       .pipe(z.httpUrl('Enter a full web address, starting with https://.')),
 
-  integer(min, max) {
-    const message = `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}.`;
+  integer(min, max, hint = '') {
+    const message =
+      `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}. ${hint}`.trim();
     return createCheckedSchema((text) => /^(\d+|\d{1,3}(,\d{3})+)$/.test(text), message)
       .transform((text) => Number(text.replaceAll(',', '')))
       .pipe(z.number(message).min(min, message).max(max, message));

@@ -11,7 +11,7 @@ import { fields } from '../forms/fields.js';
 export function createItemLinesSchema(categoryNames) {
   const lineSchema = z.object({
     category: fields.choice(categoryNames),
-    qty: fields.integer(1, RECEIPT_MAX_QUANTITY),
+    qty: fields.integer(1, RECEIPT_MAX_QUANTITY, 'For more, add a line.'),
     condition: fields.choice(ITEM_CONDITION_LABELS),
     description: fields.optional(fields.text(RECEIPT_DESCRIPTION_MAX_LENGTH), ''),
   });
