@@ -1,8 +1,8 @@
 import { deleteExpiredUploads } from './imports/uploads.js';
-import { compactDailyTotals } from './reports/totals.js';
+import { compactReportTotals } from './reports/totals.js';
 
 export const adminJobs = [
-  { name: 'compact_daily_totals', schedule: '40 * * * *', run: compactDailyTotals },
+  { name: 'compact_report_totals', schedule: '40 * * * *', run: compactReportTotals },
   { name: 'delete_expired_import_uploads', schedule: '30 * * * *', run: deleteExpiredUploads },
   {
     name: 'delete_expired_admin_sessions',

@@ -1,5 +1,8 @@
+import { addDaysToLocalDate } from '@respruce/rules';
+import fc from 'fast-check';
 import Papa from 'papaparse';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { sumByLabel } from '../../src/admin/reports/totals.js';
 import { voidReceipt } from '../../src/features/receipts/service.js';
 import { editShift } from '../../src/features/shifts/staffChanges.js';
 import { createEquipmentRequest } from '../factories/equipmentRequests.js';
@@ -124,6 +127,20 @@ describe('three shifts of 20 minutes', () => {
 });
 
 describe('totals', () => {
+  it('count each day of any range once', async () => {
+    const dates = Array.from({ length: 70 }, (_, index) => addDaysToLocalDate('2026-11-27', index));
+    for (const date of dates) await createShortShift(staff.user.id, `${date}T15:00Z`);
+    const bound = fc.constantFrom('', ...dates.filter((date) => /-(01|02|15|30|31)$/.test(date)));
+
+    const property = fc.asyncProperty(bound, bound, async (from, to) => {
+      const { recordCount } = await sumByLabel(server, 'minutes_by_role', { from, to });
+
+      expect(recordCount).toBe(dates.filter((date) => date >= from && (!to || date <= to)).length);
+    });
+
+    await fc.assert(property, { seed: 1, numRuns: 300 });
+  });
+
   it('follow a shift that staff move to another month and role', async () => {
     const shift = await createShortShift(staff.user.id, FIRST_MINUTE_OF_FEBRUARY);
     const times = {
@@ -149,19 +166,22 @@ describe('totals', () => {
     const [{ id }] = await Promise.all([1, 2, 3].map(() => createReceipt(server, { donatedAt })));
 
     await voidReceipt(server, id, 'Entered twice');
-    if (isCompacted) await server.runScheduledJob('compact_daily_totals');
+    if (isCompacted) await server.runScheduledJob('compact_report_totals');
 
     const expectedRows = [{ Receipts: '2', Items: '4' }];
     expect(await downloadRows('items-by-category')).toMatchObject(expectedRows);
     expect(await downloadRows('items-by-site')).toMatchObject(expectedRows);
   });
 
-  it('are compacted to one row for a day and label', async () => {
+  it('are compacted to one row for each period and label', async () => {
     await createShortShift(staff.user.id, '2027-01-11T15:00Z');
     await createShortShift(staff.user.id, '2027-01-11T17:00Z');
 
-    await server.runScheduledJob('compact_daily_totals');
+    await server.runScheduledJob('compact_report_totals');
 
-    expect(await server.database('dailyTotals')).toMatchObject([{ recordCount: 2, amount: 40 }]);
+    expect(await server.database('reportTotals').orderBy('period')).toMatchObject([
+      { period: 'day', recordCount: 2, amount: 40 },
+      { period: 'month', recordCount: 2, amount: 40 },
+    ]);
   });
 });

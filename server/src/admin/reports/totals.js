@@ -1,9 +1,30 @@
-// Reads daily_totals, which database triggers keep equal to the records. Its migration lists the
+// Reads report_totals, which database triggers keep equal to the records. Its migration lists the
 // metrics.
+import { addDaysToLocalDate, addMonthsToLocalMonth, getLocalMonth } from '@respruce/rules';
 import { matchDateRange } from '../lists/filters.js';
 
+/** Returns the dates at which the whole months of a range start and, exclusively, end. */
+function getWholeMonthBounds({ from, to }) {
+  const firstMonth = from && addMonthsToLocalMonth(getLocalMonth(addDaysToLocalDate(from, -1)), 1);
+  const endMonth = to && getLocalMonth(addDaysToLocalDate(to, 1));
+  return {
+    start: from ? `${firstMonth}-01` : '-infinity',
+    end: to ? `${endMonth}-01` : 'infinity',
+  };
+}
+
+/** Selects month rows for the whole months of `range`, and day rows for the days around them. */
 function selectTotals({ database }, metric, range) {
-  return database('dailyTotals').where({ metric }).where(matchDateRange('localDate', range));
+  const { start, end } = getWholeMonthBounds(range);
+  return database('reportTotals')
+    .where({ metric })
+    .where(matchDateRange('startDate', range))
+    .whereRaw(
+      `(period = 'month' and start_date < :end
+        or period = 'day' and start_date < :start
+        or period = 'day' and start_date >= :end)`,
+      { start, end },
+    );
 }
 
 /** Returns `{ groups, recordCount, amount }`, with one group per label, largest first. */
@@ -21,31 +42,26 @@ export async function sumByLabel(context, metric, range) {
 /** Returns a Map from YYYY-MM to the month's amount. */
 export async function sumByMonth(context, metric, range) {
   const { database } = context;
-  const days = selectTotals(context, metric, range)
-    .select('localDate')
-    .sum({ amount: 'amount' })
-    .groupBy('localDate');
-  const months = await database
-    .from(days.as('days'))
-    .select(database.raw("to_char(local_date, 'YYYY-MM') as month, sum(amount)::bigint as amount"))
+  const months = await selectTotals(context, metric, range)
+    .select(database.raw("to_char(start_date, 'YYYY-MM') as month, sum(amount)::bigint as amount"))
     .groupBy('month');
   return new Map(months.map(({ month, amount }) => [month, amount]));
 }
 
 /** Merges the rows that share a key. It is one statement, so no reader sees a partial total. */
-export function compactDailyTotals({ database }) {
+export function compactReportTotals({ database }) {
   return database.raw(`
     with removed_rows as (
-      delete from daily_totals
-      where (metric, local_date, label, detail) in (
-        select metric, local_date, label, detail from daily_totals
-        group by 1, 2, 3, 4 having count(*) > 1
+      delete from report_totals
+      where (metric, period, start_date, label, detail) in (
+        select metric, period, start_date, label, detail from report_totals
+        group by 1, 2, 3, 4, 5 having count(*) > 1
       )
       returning *
     )
-    insert into daily_totals
-    select metric, local_date, label, detail, sum(record_count), sum(amount) from removed_rows
-    group by 1, 2, 3, 4
+    insert into report_totals
+    select metric, period, start_date, label, detail, sum(record_count), sum(amount) from removed_rows
+    group by 1, 2, 3, 4, 5
     having sum(record_count) <> 0 or sum(amount) <> 0
   `);
 }

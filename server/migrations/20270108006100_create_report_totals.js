@@ -1,6 +1,6 @@
-// daily_totals lets reports read a few rows a day instead of every record. Triggers only append
-// differences to it, so concurrent writers never wait for each other, and a total is the sum of its
-// rows. The compact_daily_totals job merges them.
+// report_totals lets reports read a few rows a day or month instead of every record. Triggers only
+// append differences to it, so concurrent writers never wait for each other, and a total is the sum
+// of its rows. The compact_report_totals job merges them.
 
 const CREATION_DATE = "(created_at at time zone 'America/New_York')::date";
 
@@ -30,11 +30,14 @@ function buildTriggerSql(table, contributionQuery) {
   const addedRows = 'select 1 as sign, * from new_rows';
   const removedRows = 'select -1 as sign, * from old_rows';
   const buildInsert = (changedRows) => `
-    insert into daily_totals
-    select part.metric, part.local_date, part.label, part.detail, sum(sign), sum(sign * part.amount)
+    insert into report_totals
+    select part.metric, period.name, period.start_date, part.label, part.detail,
+      sum(sign), sum(sign * part.amount)
     from (${changedRows}) as changed_row,
-      lateral (${contributionQuery}) as part (metric, local_date, label, detail, amount)
-    group by 1, 2, 3, 4
+      lateral (${contributionQuery}) as part (metric, local_date, label, detail, amount),
+      lateral (values ('day', part.local_date), ('month', date_trunc('month', part.local_date)::date))
+        as period (name, start_date)
+    group by 1, 2, 3, 4, 5
     having sum(sign) <> 0 or sum(sign * part.amount) <> 0;`;
   const action = `for each statement execute function append_${table}_totals()`;
 
@@ -61,15 +64,17 @@ function buildTriggerSql(table, contributionQuery) {
 
 export async function up(knex) {
   await knex.raw(`
-    create table daily_totals (
+    create table report_totals (
       metric text collate "C" not null,
-      local_date date not null,
+      period text collate "C" not null check (period in ('day', 'month')),
+      start_date date not null,
       label text collate "C" not null,
       detail text collate "C" not null,
       record_count integer not null,
       amount integer not null
     );
-    create index on daily_totals (metric, local_date) include (label, detail, record_count, amount);
+    create index on report_totals (metric, period, start_date)
+      include (label, detail, record_count, amount);
 
     -- The hours report also lists deleted accounts.
     create index users_report_order on users (lower(display_name), id);
@@ -83,5 +88,5 @@ export async function down(knex) {
   for (const table of Object.keys(CONTRIBUTION_QUERIES)) {
     await knex.raw(`drop function append_${table}_totals cascade`);
   }
-  await knex.raw('drop table daily_totals; drop index users_report_order');
+  await knex.raw('drop table report_totals; drop index users_report_order');
 }
