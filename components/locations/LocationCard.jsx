@@ -27,7 +27,9 @@ export default function LocationCard({ location, ...cardProps }) {
             {name}
           </Text>
           {position && (
-            <Text variant="label">{formatDistance(getDistanceMeters(position, location))}</Text>
+            <Text variant="label" style={styles.distance}>
+              {formatDistance(getDistanceMeters(position, location))}
+            </Text>
           )}
         </View>
         <Text variant="caption" color="secondaryText">
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   name: { flex: 1 },
+  distance: { flexShrink: 0 },
   statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

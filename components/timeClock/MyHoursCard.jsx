@@ -15,8 +15,12 @@ function getStatus(clockState, hasRefusals) {
   return null;
 }
 
-function formatNonBreakingMinutes(minutes) {
-  return formatMinutes(minutes).replaceAll(' ', '\u00A0');
+function listCaptions(clockState) {
+  if (!clockState) return ['Clock in and see your shifts'];
+  return [
+    `${formatMinutes(clockState.weekMinutes)} this week`,
+    `${formatMinutes(clockState.monthMinutes)} this month`,
+  ];
 }
 
 /** Home's link to the time clock. It renders nothing for a guest. */
@@ -32,11 +36,13 @@ export default function MyHoursCard() {
       <IconTile icon="clock-outline" />
       <View style={styles.text}>
         <Text variant="label">My Hours</Text>
-        <Text variant="caption" color="secondaryText">
-          {clockState
-            ? `${formatNonBreakingMinutes(clockState.weekMinutes)} this week · ${formatNonBreakingMinutes(clockState.monthMinutes)} this month`
-            : 'Clock in and see your shifts'}
-        </Text>
+        <View style={styles.captions}>
+          {listCaptions(clockState).map((caption) => (
+            <Text key={caption} variant="caption" color="secondaryText">
+              {caption}
+            </Text>
+          ))}
+        </View>
         {status && <StatusPill {...status} style={styles.status} />}
       </View>
       <Icon name="chevron-right" size={22} color="secondaryText" />
@@ -47,5 +53,6 @@ export default function MyHoursCard() {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, alignItems: 'flex-start' },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, alignSelf: 'stretch' },
   status: { marginTop: spacing.sm },
 });

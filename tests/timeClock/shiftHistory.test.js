@@ -83,6 +83,7 @@ describe('Hours over several months', () => {
   it('shows the week and month on Home', async () => {
     await fixture.openApp();
 
-    expect(await screen.findByText('0 min this week · 1 h this month')).toBeOnTheScreen();
+    expect(await screen.findByText('0 min this week')).toBeOnTheScreen();
+    expect(screen.getByText('1 h this month')).toBeOnTheScreen();
   });
 });
