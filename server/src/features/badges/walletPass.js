@@ -29,6 +29,11 @@ async function renderImages(imageName, source) {
   return images;
 }
 
+const BRAND_IMAGES = {
+  ...(await renderImages('icon', LOGO_PNG)),
+  ...(await renderImages('logo', LOGO_PNG)),
+};
+
 function buildPassJson({ passTypeIdentifier, teamIdentifier }, organization, user) {
   const warehouse = getWarehouse(organization);
   const backFields = [
@@ -85,8 +90,7 @@ export async function renderWalletPass(context, signer, user) {
   const photo = await findBadgePhoto(context, user);
   const files = {
     'pass.json': Buffer.from(JSON.stringify(passJson)),
-    ...(await renderImages('icon', LOGO_PNG)),
-    ...(await renderImages('logo', LOGO_PNG)),
+    ...BRAND_IMAGES,
     ...(photo && (await renderImages('thumbnail', photo.content))),
   };
   const pass = new PKPass(files, signer.certificates);
