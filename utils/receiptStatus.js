@@ -34,7 +34,7 @@ export function describeReceiptStatus({ emailStatus, isVoid, email }) {
       label: 'Not delivered',
       tint: 'warning',
       icon: 'email-alert-outline',
-      message: `Your receipt is issued, but we couldn't e-mail it to ${email}. If that address is wrong, share the PDF or ask our staff to correct it.`,
+      message: `Your receipt is issued, but we couldn't e-mail it to ${email}. If that address is wrong, our staff can correct it.`,
     },
   }[emailStatus];
 }
